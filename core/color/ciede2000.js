@@ -1,0 +1,73 @@
+// The CIEDE2000 color difference. Hues are kept as vectors, which spares nearly all trigonometry.
+const { atan2, cos, exp, sin, sqrt, PI } = Math;
+
+const DEGREE = PI / 180;
+const [COS_30, COS_6, COS_63] = [30, 6, 63].map((angle) => cos(angle * DEGREE));
+const [SIN_30, SIN_6, SIN_63] = [30, 6, 63].map((angle) => sin(angle * DEGREE));
+// The formula's T peaks at 1.573.
+const MAX_HUE_WEIGHT = 1.58;
+
+/** Rises from 0 for a grey to 1 for a vivid color; the formula's G and Rc both follow from it. */
+export function vividness(chroma) {
+  const cubed = chroma * chroma * chroma;
+  const seventh = cubed * cubed * chroma;
+  return sqrt(seventh / (seventh + 6103515625));
+}
+
+/** The formula's T, from the cosine and sine of the mean hue. */
+function hueWeight(cos1, sin1) {
+  const cos2 = cos1 * cos1 - sin1 * sin1;
+  const sin2 = 2 * sin1 * cos1;
+  const cos3 = cos2 * cos1 - sin2 * sin1;
+  const sin3 = sin2 * cos1 + cos2 * sin1;
+  return (
+    1 -
+    0.17 * (cos1 * COS_30 + sin1 * SIN_30) +
+    0.24 * cos2 +
+    0.32 * (cos3 * COS_6 - sin3 * SIN_6) -
+    0.2 * ((cos2 * cos2 - sin2 * sin2) * COS_63 + 2 * sin2 * cos2 * SIN_63)
+  );
+}
+
+/** The difference squared, or Infinity as soon as it is sure to be over `limit`. */
+export function squaredDifference(first, second, limit = Infinity) {
+  const { l: l1, b: b1 } = first;
+  const { l: l2, b: b2 } = second;
+  const fromMiddle = (l1 + l2) / 2 - 50;
+  const spread = fromMiddle * fromMiddle;
+  const lightness = (l2 - l1) / (1 + (0.015 * spread) / sqrt(20 + spread));
+
+  const stretch = 1.5 - vividness((first.chroma + second.chroma) / 2) / 2;
+  const a1 = first.a * stretch;
+  const a2 = second.a * stretch;
+  const c1 = sqrt(a1 * a1 + b1 * b1);
+  const c2 = sqrt(a2 * a2 + b2 * b2);
+  const meanChroma = (c1 + c2) / 2;
+  const chroma = (c2 - c1) / (1 + 0.045 * meanChroma);
+  const withoutHue = lightness * lightness + chroma * chroma;
+
+  const hueGapSquared = 2 * (c1 * c2 - a1 * a2 - b1 * b2);
+  if (hueGapSquared <= 0) return withoutHue;
+
+  // The mean hue halves the angle between the two. Only near blue does it bring the rotation term.
+  const meanA = a1 * c2 + a2 * c1;
+  const meanB = b1 * c2 + b2 * c1;
+  const isNearBlue = meanB < 0 || meanB < -meanA;
+  if (!isNearBlue) {
+    const widest = 1 + 0.015 * MAX_HUE_WEIGHT * meanChroma;
+    if (withoutHue + hueGapSquared / (widest * widest) > limit) return Infinity;
+  }
+
+  const length = sqrt(meanA * meanA + meanB * meanB) || 1;
+  const hueScale = 1 + 0.015 * meanChroma * hueWeight(meanA / length, meanB / length);
+  const unrotated = withoutHue + hueGapSquared / (hueScale * hueScale);
+  if (!isNearBlue) return unrotated;
+
+  const fromBlue = (atan2(-meanB, -meanA) / DEGREE - 95) / 25;
+  const rotation = -2 * vividness(meanChroma) * sin(60 * DEGREE * exp(-fromBlue * fromBlue));
+  const hue = (a1 * b2 < a2 * b1 ? -1 : 1) * (sqrt(hueGapSquared) / hueScale);
+  return unrotated + rotation * chroma * hue;
+}
+
+/** How unlike two Lab colors look: about 1 is just visible, and black to white is 100. */
+export const colorDifference = (first, second) => sqrt(squaredDifference(first, second));
