@@ -5,9 +5,6 @@ import { getBead } from './beads.js';
 // In CIEDE2000. Past 10, two beads side by side read as different colors, not as two shades.
 const POOR_DIFFERENCE = 10;
 
-// Hama's 2.5 mm and the others' 2.6 mm are both minis, and fit the same boards.
-const isSameSize = (a, b) => Math.round(a.beadSizeMm) === Math.round(b.beadSizeMm);
-
 const differenceOf = (a, b) => colorDifference(hexToLab(a.color.hex), hexToLab(b.color.hex));
 
 /** A clear bead has a white's hex value, so another finish is a poor match however near. */
@@ -17,7 +14,7 @@ export const isPoorMatch = (wanted, bead) =>
 const beadsOfSize = (counts, palette) =>
   Object.keys(counts)
     .map(getBead)
-    .filter((bead) => bead && isSameSize(bead.palette, palette));
+    .filter((bead) => bead?.palette.beadSizeMm === palette.beadSizeMm);
 
 /** Finds the nearest of `beads`, keeping to the wanted finish where any bead has it. */
 function createFinder(beads) {
