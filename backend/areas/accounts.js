@@ -1,0 +1,2 @@
+// Signing in, profiles and feedback.
+export const accountsArea = {};

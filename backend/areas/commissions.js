@@ -1,0 +1,2 @@
+// Requests, bids, chat and earnings.
+export const commissionsArea = {};

@@ -1,0 +1,2 @@
+// Works, comments, likes, follows and moderation.
+export const communityArea = {};

@@ -1,0 +1,2 @@
+// Alipay trades, the ledger, refunds and payouts.
+export const paymentsArea = {};

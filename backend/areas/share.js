@@ -1,0 +1,2 @@
+// Share codes and link import.
+export const shareArea = {};

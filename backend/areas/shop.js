@@ -1,0 +1,2 @@
+// Products, checkout and orders.
+export const shopArea = {};

@@ -1,0 +1,2 @@
+// Sync of patterns and stock between devices.
+export const syncArea = {};

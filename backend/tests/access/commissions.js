@@ -1,0 +1,2 @@
+// Who may call the commissions routes.
+export const commissionsAccess = { routes: {} };

@@ -1,0 +1,2 @@
+// Who may call the community routes.
+export const communityAccess = { routes: {} };

@@ -1,0 +1,2 @@
+// Who may call the payments routes.
+export const paymentsAccess = { routes: {} };

@@ -1,0 +1,2 @@
+// Who may call the share routes.
+export const shareAccess = { routes: {} };

@@ -1,0 +1,2 @@
+// Who may call the shop routes.
+export const shopAccess = { routes: {} };

@@ -1,0 +1,2 @@
+// Who may call the sync routes.
+export const syncAccess = { routes: {} };

@@ -1,0 +1,2 @@
+// Stand-ins and sample content for accounts.
+export const accountsDev = {};

@@ -1,0 +1,2 @@
+// Stand-ins and sample content for community.
+export const communityDev = {};

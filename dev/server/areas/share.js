@@ -1,0 +1,2 @@
+// Stand-ins and sample content for share.
+export const shareDev = {};

@@ -1,0 +1,2 @@
+// Stand-ins and sample content for sync.
+export const syncDev = {};
