@@ -5,7 +5,7 @@ const MAX_TYPED_LENGTH = 40;
 const DECIMAL_COMMA_LANGUAGES = ['de', 'es'];
 const GROUPED = /^[1-9]\d{0,2}([., '])\d{3}(\1\d{3})*$/;
 
-const decimalMarkOf = (language) => (DECIMAL_COMMA_LANGUAGES.includes(language) ? ',' : '.');
+export const decimalMarkOf = (language) => (DECIMAL_COMMA_LANGUAGES.includes(language) ? ',' : '.');
 
 // Chinese and Japanese keyboards give full-width forms, and 。 and 、 for the marks. Only those
 // are folded: over the whole text, NFKC would read 10² as 102.
