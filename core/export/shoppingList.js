@@ -6,8 +6,6 @@ import { decimalMarkOf } from '../text/readNumber.js';
 
 // Without it, Excel reads the file in the system's code page and garbles Chinese.
 const BYTE_ORDER_MARK = '\ufeff';
-// Spreadsheets skip leading spaces, and in East Asian languages take the full-width signs too.
-const FORMULA_START = /^\s*[=+\-@＝＋－＠]/;
 
 /**
  * `{ bead, count, grams }` for what `counts` lacks; with no counts, for all that the pattern needs.
@@ -31,9 +29,10 @@ export function shoppingList(pattern, { counts = {}, wastePercent, choices = {} 
   }));
 }
 
-const COLUMNS = ['brand', 'code', 'name', 'beads', 'grams', 'size', 'pattern'];
+const COLUMNS = ['brand', 'code', 'name', 'beads', 'grams', 'size'];
 
-export function shoppingListCsv(list, { title, language, t }) {
+/** No cell holds text that a user typed: the pattern's title is only in the file's name. */
+export function shoppingListCsv(list, { language, t }) {
   const mark = decimalMarkOf(language);
   const decimal = (value) => String(value).replace('.', mark);
   const rows = list.map(({ bead: { palette, color }, count, grams }) => [
@@ -43,17 +42,10 @@ export function shoppingListCsv(list, { title, language, t }) {
     count,
     decimal(grams),
     decimal(palette.beadSizeMm),
-    title,
   ]);
   const header = COLUMNS.map((column) => t(`export.columns.${column}`));
   // Where the comma is the decimal mark, Excel splits at semicolons and reads "10.5" as a date.
   const delimiter = mark === ',' ? ';' : ',';
-  // An Excel in another language splits at the other sign, which must not free a formula either.
-  const quotes = (value) => value === title;
-  const table = Papa.unparse([header, ...rows], {
-    delimiter,
-    quotes,
-    escapeFormulae: FORMULA_START,
-  });
+  const table = Papa.unparse([header, ...rows], { delimiter, escapeFormulae: true });
   return `${BYTE_ORDER_MARK}${table}\r\n`;
 }
