@@ -1,2 +1,5 @@
 // Sync of patterns and stock between devices.
-export const syncArea = {};
+import { syncRoutes } from '../routes/sync.js';
+import { eraseSyncedData } from '../services/sync/stamps.js';
+
+export const syncArea = { routes: [syncRoutes], deleteAccount: eraseSyncedData };
