@@ -1,5 +1,4 @@
 // What people may post in the community, checked alike by the forms and the server.
-import { Problem } from '../Problem.js';
 import { readText } from '../text/readText.js';
 
 export const MAX_CAPTION_LENGTH = 500;
@@ -18,7 +17,3 @@ export const readComment = (typed) => readText(typed, { max: MAX_COMMENT_LENGTH 
 export const readNote = (typed) => readText(typed, { max: MAX_NOTE_LENGTH, required: false });
 
 export const readStatement = (typed) => readText(typed, { max: MAX_STATEMENT_LENGTH });
-
-export function checkHasBeads(legend) {
-  if (legend.length === 0) throw new Problem('community.emptyPattern');
-}
