@@ -1,7 +1,7 @@
 // The real backend on the local PostgreSQL, with every area's stand-ins handed in.
 // Development, the tests and the benchmarks all start from here.
 import { once } from 'node:events';
-import { rm } from 'node:fs/promises';
+import { mkdir, rm } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -19,7 +19,7 @@ import { configuredDatabaseUrl, databaseName, dropDatabase, prepareDatabase } fr
 import { makeUser } from './makeUser.js';
 import { createMovableClock } from './movableClock.js';
 
-const KEPT_MEDIA = fileURLToPath(new URL('../.data/media', import.meta.url));
+const KEPT_DATA = fileURLToPath(new URL('../.data', import.meta.url));
 const LOCAL_PAGES = [/^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/];
 
 const defaultSettings = Object.fromEntries(
@@ -53,13 +53,16 @@ export async function startLocalServer({
   const url = `http://127.0.0.1:${listener.address().port}`;
 
   const clock = createMovableClock();
-  const standIns = await startStandIns({ clock, publicUrl: url, print });
+  const folder = join(disposable ? tmpdir() : KEPT_DATA, databaseName(databaseUrl));
+  await mkdir(folder, { recursive: true });
+  const dataFolder = disposable ? undefined : folder;
+  const standIns = await startStandIns({ clock, publicUrl: url, print, dataFolder });
   const handedIn = (part) => Object.values(standIns).flatMap((standIn) => standIn[part] ?? []);
   const settings = Object.assign(
     { ...defaultSettings, databaseUrl, publicUrl: url, allowedOrigins: LOCAL_PAGES },
     // Trusting X-Forwarded-For lets each test be a caller of its own.
     { trustedProxies: 1 },
-    { mediaFolder: join(disposable ? tmpdir() : KEPT_MEDIA, databaseName(databaseUrl)) },
+    { mediaFolder: join(folder, 'media') },
     ...handedIn('settings'),
     overrides.settings,
   );
@@ -87,7 +90,7 @@ export async function startLocalServer({
       await Promise.all(Object.values(standIns).map((standIn) => standIn.stop?.()));
       if (!disposable) return;
       await dropDatabase(databaseUrl);
-      await rm(settings.mediaFolder, { recursive: true, force: true });
+      await rm(folder, { recursive: true, force: true });
     },
   };
 

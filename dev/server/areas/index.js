@@ -1,5 +1,5 @@
 // What each area adds to the local server:
-//   startStandIns({ clock, publicUrl, print }) => { settings, gateways, controls, stop }
+//   startStandIns({ clock, publicUrl, print, dataFolder }) => { settings, gateways, controls, stop }
 //   seed(ctx, people, standIns)
 import { accountsDev } from './accounts.js';
 import { commissionsDev } from './commissions.js';
