@@ -8,11 +8,11 @@ export const joinFacts = (facts) => facts.filter(Boolean).join(' · ');
 export const describeSpan = ({ x, y, width, height }, { t }) =>
   t('export.sheet.span', { left: x + 1, right: x + width, top: y + 1, bottom: y + height });
 
-export const describeBeads = (pattern, legend, { t, mirrored }) =>
+export const describeBeads = (pattern, legend, { t, formats, mirrored }) =>
   joinFacts([
-    getPalette(pattern.paletteId).name,
-    t('export.sheet.beads', { count: totalBeads(legend) }),
-    t('export.sheet.colors', { count: legend.length }),
+    formats.paletteName(getPalette(pattern.paletteId)),
+    t('common.beads', { count: totalBeads(legend) }),
+    t('common.colors', { count: legend.length }),
     mirrored && t('export.sheet.mirrored'),
   ]);
 

@@ -9,7 +9,7 @@ import { printPages } from './printPages.js';
 
 const options = {
   t: (key, values) => `${key} ${JSON.stringify(values)}`,
-  formats: { number: (value) => `#${value}` },
+  formats: { number: (value) => `#${value}`, paletteName: ({ name }) => name },
   paper: 'a4',
 };
 

@@ -32,3 +32,13 @@ export function readAmount(typed, { unit, palette, language, allowZero = false }
 
 export const readWastePercent = (typed, language) =>
   readNumber(typed.replace(/[%％]\s*$/, ''), { language, max: MAX_WASTE_PERCENT });
+
+export const readThreshold = (typed, language) => readNumber(typed, { language, max: MAX_COUNT });
+
+/** A manual change as a log line has it: a recount's `{ count }`, or `{ delta }` for beads taken out. */
+export function readAdjustment(typed, { mode, onHand, ...amount }) {
+  if (mode === 'recount') return { count: readAmount(typed, { ...amount, allowZero: true }) };
+  const taken = readAmount(typed, amount);
+  if (taken > onHand) throw new Problem('inventory.notThatMany', { beads: onHand });
+  return { delta: -taken };
+}
