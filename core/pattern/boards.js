@@ -8,11 +8,11 @@ export const BOARDS = [
   { id: 'square-29', pegs: 29 },
   { id: 'mini-26', pegs: 26, beadSizeMm: 2.6 },
   { id: 'mini-50', pegs: 50, beadSizeMm: 2.6 },
-  { id: 'mini-52', pegs: 52, beadSizeMm: 2.6 },
+  { id: 'mini-52', pegs: 52, beadSizeMm: 2.6, isCommon: true },
   { id: 'mini-75', pegs: 75, beadSizeMm: 2.6 },
   { id: 'mini-78', pegs: 78, beadSizeMm: 2.6 },
   { id: 'mini-100', pegs: 100, beadSizeMm: 2.6 },
-  { id: 'mini-104', pegs: 104, beadSizeMm: 2.6 },
+  { id: 'mini-104', pegs: 104, beadSizeMm: 2.6, isCommon: true },
   { id: 'artkal-50', pegs: 50, beadSizeMm: 2.6, brand: 'Artkal', pitchMm: 2.812 },
   { id: 'artkal-78', pegs: 78, beadSizeMm: 2.6, brand: 'Artkal', pitchMm: 2.812 },
   { id: 'perler-56', pegs: 56, beadSizeMm: 2.6, brand: 'Perler', pitchMm: 2.689 },
@@ -46,4 +46,25 @@ export function boardGrid({ width, height, boardId }) {
 export function sizeInCm(pattern) {
   const pitchCm = pegPitchMm(pattern) / 10;
   return { width: pattern.width * pitchCm, height: pattern.height * pitchCm };
+}
+
+/** Sizes to start from: one, two and four standard boards, and the usual mini boards for small beads. */
+export function boardPresets(palette) {
+  const { pegs } = getBoard();
+  const joined = [
+    [1, 1],
+    [2, 1],
+    [2, 2],
+  ].map(([across, down]) => ({
+    width: pegs * across,
+    height: pegs * down,
+    boardId: DEFAULT_BOARD_ID,
+  }));
+  const minis = boardsFor(palette).filter((board) => board.beadSizeMm);
+  const ownBrand = minis.filter((board) => board.brand === palette.brand);
+  const usual = ownBrand.length > 0 ? ownBrand : minis.filter((board) => board.isCommon);
+  return [
+    ...joined,
+    ...usual.map((board) => ({ width: board.pegs, height: board.pegs, boardId: board.id })),
+  ];
 }

@@ -1,0 +1,33 @@
+// A small picture of a pattern, as an image: a list cannot afford a Skia canvas for each card.
+import { Image } from 'expo-image';
+import { View } from 'react-native';
+import { useThumbnail } from '../../hooks/useThumbnail.js';
+import { makeStyles } from '../../theme/index.js';
+import { ColorStrip } from './ColorStrip.js';
+
+/** Takes `cells` or `packedCells`. It fills the width, or a square of `size`; `strip` adds its colors below. */
+export function PatternThumbnail({ pattern, size, strip, style }) {
+  const styles = useStyles();
+  const thumbnail = useThumbnail(pattern);
+  const aspectRatio = Math.min(1.6, Math.max(0.7, pattern.width / pattern.height));
+  return (
+    <View aria-hidden style={[styles.frame, style]}>
+      <View style={size ? { width: size, height: size } : { aspectRatio }}>
+        {thumbnail && (
+          <Image
+            source={thumbnail.uri}
+            contentFit="contain"
+            cachePolicy="none"
+            style={styles.picture}
+          />
+        )}
+      </View>
+      {strip && <ColorStrip paletteId={pattern.paletteId} legend={thumbnail?.legend ?? []} />}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((theme) => ({
+  frame: { backgroundColor: theme.board, overflow: 'hidden' },
+  picture: { position: 'absolute', top: '7%', bottom: '7%', left: '7%', right: '7%' },
+}));

@@ -1,0 +1,9 @@
+// What the last new pattern used, offered again for the next.
+import { DEFAULT_PALETTE_ID, getPalette } from '../../core/palettes/index.js';
+import { createStoredStore } from './createStoredStore.js';
+
+export const useDesignPreferences = createStoredStore({
+  name: 'design',
+  defaults: { paletteId: DEFAULT_PALETTE_ID },
+  isValid: ({ paletteId }) => getPalette(paletteId) !== undefined,
+});
