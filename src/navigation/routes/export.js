@@ -1,0 +1,2 @@
+// This area's stack screens, by route name.
+export const exportRoutes = {};
