@@ -96,10 +96,10 @@ export function SearchField({ placeholder, value, onChangeText, style, ...input 
 }
 
 /** Looks like a field and opens a sheet. */
-export function SelectField({ label, value, hint, error, left, onPress, style }) {
+export function SelectField({ label, hideLabel, value, hint, error, left, onPress, style }) {
   const styles = useStyles();
   return (
-    <FieldFrame label={label} hint={hint} error={error} style={style}>
+    <FieldFrame label={hideLabel ? null : label} hint={hint} error={error} style={style}>
       <Touchable label={`${label}: ${value}`} onPress={onPress}>
         <Row style={[styles.box, error && styles.invalid]}>
           {left}
