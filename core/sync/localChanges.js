@@ -1,0 +1,81 @@
+// What a device notes on a stored pattern, so that the record is its own place in the sync queue.
+//
+// record.sync = {
+//   base       the server's version of the beads that these were drawn on
+//   version    set while the beads, or the deletion, are unsent
+//   changedAt  when each unsent detail was changed
+//   picture    { file, mediaId } once the underlay's picture is on the server
+//   conflict   the other device's pattern, until the user chooses
+// }
+import { changedDetails, haveSameBeads } from './patternParts.js';
+
+export const NEVER_SYNCED = {
+  base: null,
+  version: null,
+  changedAt: {},
+  picture: null,
+  conflict: null,
+};
+
+// Unsent work keeps its run over a restart: the server may hold some of it already.
+export const nextVersion = ({ base, version }, { run, now }) => ({
+  run: version?.run ?? run,
+  step: Math.max(now, ((version ?? base)?.step ?? 0) + 1),
+});
+
+/** `moment` is `{ run, now }`: this launch of the app, and its clock. */
+export function noteDetails(record, names, moment) {
+  const changedAt = { ...record.sync.changedAt };
+  for (const name of names) changedAt[name] = Math.max(moment.now, (changedAt[name] ?? 0) + 1);
+  return { ...record, sync: { ...record.sync, changedAt } };
+}
+
+/** The record for `pattern`, saved over the record `before` if there was one. */
+export function noteEdit(before, pattern, moment) {
+  const { sync = NEVER_SYNCED, ...previous } = before ?? {};
+  const version = haveSameBeads(previous, pattern) ? sync.version : nextVersion(sync, moment);
+  const record = { ...pattern, sync: { ...sync, version } };
+  return noteDetails(record, changedDetails(previous, pattern), moment);
+}
+
+export const noteDeletion = ({ id, sync }, moment) => ({
+  id,
+  deleted: true,
+  sync: { ...NEVER_SYNCED, base: sync.base, version: nextVersion(sync, moment) },
+});
+
+export const notePicture = (record, picture) => ({ ...record, sync: { ...record.sync, picture } });
+
+export const awaitsUpload = ({ underlay, sync }) =>
+  Boolean(underlay) && underlay.file !== sync.picture?.file;
+
+export const isUnsent = ({ sync }) =>
+  Boolean(sync.version) || Object.keys(sync.changedAt).length > 0;
+
+// The beads go ahead without an underlay whose picture is still to be uploaded.
+function sendableDetails(record) {
+  const { underlay, ...others } = record.sync.changedAt;
+  return awaitsUpload(record) ? others : record.sync.changedAt;
+}
+
+export const isSendable = (record) =>
+  !record.sync.conflict &&
+  isUnsent({ sync: { ...record.sync, changedAt: sendableDetails(record) } });
+
+function sendableUnderlay(record) {
+  if (!record.underlay || awaitsUpload(record)) return null;
+  const { file, ...placing } = record.underlay;
+  return { ...placing, mediaId: record.sync.picture.mediaId };
+}
+
+/** The record as a push carries it. */
+export function toChange(record) {
+  const { sync, packedCells, ...pattern } = record;
+  return {
+    ...pattern,
+    ...(sync.version && { version: sync.version, packedCells }),
+    base: sync.base,
+    changedAt: sendableDetails(record),
+    underlay: sendableUnderlay(record),
+  };
+}
