@@ -17,6 +17,8 @@ export const NEVER_SYNCED = {
   conflict: null,
 };
 
+export const withSync = (record, changes) => ({ ...record, sync: { ...record.sync, ...changes } });
+
 // Unsent work keeps its run over a restart: the server may hold some of it already.
 export const nextVersion = ({ base, version }, { run, now }) => ({
   run: version?.run ?? run,
@@ -27,7 +29,7 @@ export const nextVersion = ({ base, version }, { run, now }) => ({
 export function noteDetails(record, names, moment) {
   const changedAt = { ...record.sync.changedAt };
   for (const name of names) changedAt[name] = Math.max(moment.now, (changedAt[name] ?? 0) + 1);
-  return { ...record, sync: { ...record.sync, changedAt } };
+  return withSync(record, { changedAt });
 }
 
 /** The record for `pattern`, saved over the record `before` if there was one. */
@@ -44,7 +46,12 @@ export const noteDeletion = ({ id, sync }, moment) => ({
   sync: { ...NEVER_SYNCED, base: sync.base, version: nextVersion(sync, moment) },
 });
 
-export const notePicture = (record, picture) => ({ ...record, sync: { ...record.sync, picture } });
+/** The server has dropped the underlay's picture, so both are to be sent again. */
+export const noteLostPicture = (record) =>
+  withSync(record, {
+    picture: null,
+    changedAt: { underlay: record.updatedAt, ...record.sync.changedAt },
+  });
 
 export const awaitsUpload = ({ underlay, sync }) =>
   Boolean(underlay) && underlay.file !== sync.picture?.file;
@@ -59,8 +66,7 @@ function sendableDetails(record) {
 }
 
 export const isSendable = (record) =>
-  !record.sync.conflict &&
-  isUnsent({ sync: { ...record.sync, changedAt: sendableDetails(record) } });
+  !record.sync.conflict && isUnsent(withSync(record, { changedAt: sendableDetails(record) }));
 
 function sendableUnderlay(record) {
   if (!record.underlay || awaitsUpload(record)) return null;

@@ -1,13 +1,11 @@
 // What the server's copy of a pattern does to a device's record. Each gives null for no record.
-import { awaitsUpload, NEVER_SYNCED, nextVersion, noteDetails } from './localChanges.js';
+import { awaitsUpload, NEVER_SYNCED, nextVersion, noteDetails, withSync } from './localChanges.js';
 import { haveSameBeads, isSame } from './patternParts.js';
-
-const withSync = (record, changes) => ({ ...record, sync: { ...record.sync, ...changes } });
 
 function localUnderlay(remoteUnderlay, knownPicture) {
   if (!remoteUnderlay) return { underlay: null, picture: null };
   const { mediaId, ...placing } = remoteUnderlay;
-  const file = knownPicture?.mediaId === mediaId ? knownPicture.file : `underlay-${mediaId}`;
+  const file = knownPicture?.mediaId === mediaId ? knownPicture.file : `picture-${mediaId}`;
   return { underlay: { file, ...placing }, picture: { file, mediaId } };
 }
 

@@ -5,24 +5,29 @@ import { DEFAULT_BOARD_ID } from '../../core/pattern/boards.js';
 import { packCells, unpackCells } from '../../core/pattern/packCells.js';
 import { Problem } from '../../core/Problem.js';
 import { holdPictures, sparePicture } from '../services/pictures/keptPictures.js';
-import { openPatternRecords, storedUnderlayFiles } from '../services/storage/patternRecords.js';
-import { onOwnerChange } from './ownerStore.js';
+import { storedUnderlayFiles } from '../services/storage/patternRecords.js';
+import { openPatternShelf } from '../services/storage/patternShelf.js';
+import { LOCAL_OWNER, onOwnerChange } from './ownerStore.js';
 
-const RETRY_MS = 5000;
+export const usePatterns = create(() => ({ patterns: {}, records: {}, saveFailed: false }));
 
-export const usePatterns = create(() => ({ patterns: {}, saveFailed: false }));
+const shelves = new Map();
+let shelf = null;
+let stopShowing;
 
-let records = null;
-let retryTimer = null;
-let lastFlush = Promise.resolve();
-// The newest write for each pattern that has not reached storage yet.
-const unwritten = new Map();
+async function openShelf(owner) {
+  shelves.set(owner, await openPatternShelf({ owner, isSynced: owner !== LOCAL_OWNER }));
+  return shelves.get(owner);
+}
+
+export const patternShelfOf = async (owner) => shelves.get(owner) ?? openShelf(owner);
 
 onOwnerChange(async (owner) => {
-  const opened = openPatternRecords(owner);
-  const patterns = Object.fromEntries(await opened.readAll());
-  records = opened;
-  usePatterns.setState({ patterns });
+  // Changes that storage has refused live only in their shelf, so that one is not read afresh.
+  shelf = shelves.get(owner)?.isBehind() ? shelves.get(owner) : await openShelf(owner);
+  stopShowing?.();
+  stopShowing = shelf.subscribe((state) => usePatterns.setState(state));
+  usePatterns.setState(shelf.getState());
 });
 
 holdPictures(storedUnderlayFiles);
@@ -30,34 +35,8 @@ holdPictures(() =>
   Object.values(usePatterns.getState().patterns).flatMap(({ underlay }) => underlay?.file ?? []),
 );
 
-async function writeAll() {
-  clearTimeout(retryTimer);
-  try {
-    for (const [id, write] of [...unwritten]) {
-      await write();
-      if (unwritten.get(id) === write) unwritten.delete(id);
-    }
-    usePatterns.setState({ saveFailed: false });
-    return true;
-  } catch {
-    usePatterns.setState({ saveFailed: true });
-    retryTimer = setTimeout(flushPatterns, RETRY_MS);
-    return false;
-  }
-}
-
 /** Resolves to whether everything reached storage. What did not stays in memory and is retried. */
-export function flushPatterns() {
-  lastFlush = lastFlush.then(writeAll);
-  return lastFlush;
-}
-
-function put(pattern) {
-  const shelf = records;
-  usePatterns.setState(({ patterns }) => ({ patterns: { ...patterns, [pattern.id]: pattern } }));
-  unwritten.set(pattern.id, () => shelf.write(pattern.id, pattern));
-  return flushPatterns();
-}
+export const flushPatterns = () => shelf.flush();
 
 const packed = ({ cells, ...fields }) =>
   cells ? { ...fields, packedCells: packCells(cells) } : fields;
@@ -78,7 +57,7 @@ export function openPattern(id) {
 export async function createPattern(fields) {
   const id = uuid();
   const now = Date.now();
-  await put({
+  await shelf.save({
     boardId: DEFAULT_BOARD_ID,
     underlay: null,
     ...packed(fields),
@@ -91,15 +70,15 @@ export async function createPattern(fields) {
 
 /** Changes some fields, `cells` among them. Resolves to whether the change reached storage. */
 export const updatePattern = (id, changes) =>
-  put({ ...storedPattern(id), ...packed(changes), updatedAt: Date.now() });
+  shelf.save({ ...storedPattern(id), ...packed(changes), updatedAt: Date.now() });
 
 /** Resolves to a function that brings the pattern back. */
 export async function deletePattern(id) {
-  const shelf = records;
-  const { [id]: deleted, ...patterns } = usePatterns.getState().patterns;
+  const itsShelf = shelf;
+  const deleted = storedPattern(id);
   if (deleted.underlay) sparePicture(deleted.underlay.file);
-  usePatterns.setState({ patterns });
-  unwritten.set(id, () => shelf.remove([id]));
-  await flushPatterns();
-  return () => shelf === records && put(deleted);
+  await shelf.remove(id);
+  return () => itsShelf === shelf && shelf.save(deleted);
 }
+
+export const hasConflict = (id) => Boolean(usePatterns.getState().records[id]?.sync?.conflict);

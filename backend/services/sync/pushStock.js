@@ -55,9 +55,9 @@ async function eraseContents({ db }, ownerId, inventoryIds) {
   await db.run(`DELETE FROM inventory_fields WHERE ${theirs} AND name <> 'deleted'`, values);
 }
 
-/** Returns the stored fields that overrule pushed ones. Deleting an inventory is final. */
+/** Deleting an inventory is final. A field that loses is put right by the device's next pull. */
 export async function pushStock(ctx, sender, stamps, { fields = [], entries = [] }) {
-  if (!fields.length && !entries.length) return [];
+  if (!fields.length && !entries.length) return;
   const { ownerId } = sender;
   const stored = await readFields(ctx, ownerId, [
     ...fields,
@@ -66,17 +66,13 @@ export async function pushStock(ctx, sender, stamps, { fields = [], entries = []
   const isLive = (change) => !stored.has(keyOf(deletionOf(change)));
 
   const winners = new Map();
-  const overruling = [];
   for (const { changedAt, ...body } of fields.filter(isLive)) {
-    const previous = stored.get(keyOf(body));
-    const write = winningWrite(sender, changedAt, previous?.write);
+    const write = winningWrite(sender, changedAt, stored.get(keyOf(body))?.write);
     if (write) winners.set(keyOf(body), { body, write: { ...write, stamp: stamps.next() } });
-    else overruling.push(previous.body);
   }
   await writeFields(ctx, ownerId, [...winners.values()]);
   await writeEntries(ctx, ownerId, stamps, entries.filter(isLive));
 
   const deletions = fields.filter(({ name }) => name === 'deleted');
   if (deletions.length) await eraseContents(ctx, ownerId, column(deletions, 'inventoryId'));
-  return overruling;
 }

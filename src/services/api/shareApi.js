@@ -1,0 +1,10 @@
+// Share codes and link import.
+import { api } from './client.js';
+
+export const shareApi = {
+  create: (patternId, snapshot) => api.post('/share', { patternId, snapshot }),
+  list: (cursor) => api.get('/share', { cursor }),
+  open: (code) => api.get(`/share/${code}`),
+  revoke: (code) => api.delete(`/share/${code}`),
+  importLink: (text) => api.post('/import/link', { text }),
+};

@@ -1,0 +1,37 @@
+// A device's line to the server: it remembers how far this device has pulled.
+import { v4 as uuid } from 'uuid';
+import { openRecords } from '../storage/records.js';
+
+const KEY = 'progress';
+
+export async function openLine({ owner, storage, server, now }) {
+  const records = openRecords({ kind: 'sync', owner, storage, isValid: ({ since }) => since >= 0 });
+  let progress = await records.read(KEY);
+
+  async function note(changes) {
+    await records.write(KEY, { ...progress, ...changes });
+    progress = { ...progress, ...changes };
+  }
+
+  if (!progress) await note({ deviceId: uuid(), since: 0 });
+
+  return {
+    /** `take(answer)` stores the outcome, and resolves to false if it has left some for later. */
+    async push(changes, take) {
+      const answer = await server.push({ ...changes, ...progress, sentAt: now() });
+      if ((await take(answer)) !== false) await note({ since: answer.until });
+    },
+
+    /** Likewise for each page. What was left for later comes again with the next pull. */
+    async pull(take) {
+      let page = { until: progress.since, more: true };
+      let isComplete = true;
+      while (page.more) {
+        page = await server.pull(page.until);
+        if (page.until === progress.since) return;
+        isComplete = (await take(page)) && isComplete;
+        if (isComplete) await note({ since: page.until });
+      }
+    },
+  };
+}
