@@ -2,11 +2,11 @@
 import base64 from 'base64-js';
 import { applyDiff, diffCells } from './cellDiff.js';
 
-/** What the editor changes in a pattern, besides its cells. */
-export const EDITED_FIELDS = ['width', 'height', 'paletteId', 'boardId', 'underlay'];
+// What the editor changes in a pattern, besides its cells.
+const EDITED_FIELDS = ['width', 'height', 'paletteId', 'boardId', 'underlay'];
 
-/** Equal values give equal text, whatever order their keys came in. */
-export const fieldText = (value) => JSON.stringify(value ?? null, Object.keys(value ?? {}).sort());
+// Equal values give equal text, whatever order their keys came in.
+const fieldText = (value) => JSON.stringify(value ?? null, Object.keys(value ?? {}).sort());
 
 export const changedFields = (before, after) =>
   EDITED_FIELDS.filter(

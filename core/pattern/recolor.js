@@ -6,7 +6,7 @@ import { countColors } from './countColors.js';
 
 // CIEDE2000 differences: below the first few can tell two beads apart, above the second anyone can.
 const SAME_BELOW = 2;
-const CLOSE_BELOW = 8;
+const CLOSE_BELOW = 10;
 
 /** Replacing with a color in use merges the two; replacing with EMPTY takes the beads off. */
 export function replaceColor(pattern, from, to) {
