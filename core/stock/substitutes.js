@@ -11,7 +11,7 @@ const differenceOf = (a, b) => colorDifference(hexToLab(a.color.hex), hexToLab(b
 export const isPoorMatch = (wanted, bead) =>
   wanted.color.finish !== bead.color.finish || differenceOf(wanted, bead) > POOR_DIFFERENCE;
 
-const beadsOfSize = (counts, palette) =>
+export const beadsOfSize = (counts, palette) =>
   Object.keys(counts)
     .map(getBead)
     .filter((bead) => bead?.palette.beadSizeMm === palette.beadSizeMm);

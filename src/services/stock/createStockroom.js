@@ -66,7 +66,8 @@ export async function openStockroom({
 
     async create(name) {
       const id = newId();
-      await inTurn(() => saveEdits(shelf.get(id), { name, createdAt: now() }));
+      const createdAt = nextSeq(list().at(-1)?.fields.createdAt ?? 0, now());
+      await inTurn(() => saveEdits(shelf.get(id), { name, createdAt }));
       return id;
     },
     rename: (id, name) => edit(id, { name }),
