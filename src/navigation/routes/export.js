@@ -1,2 +1,4 @@
-// This area's stack screens, by route name.
-export const exportRoutes = {};
+// The export's stack screen, by route name.
+import { ExportScreen } from '../../screens/design/ExportScreen/index.js';
+
+export const exportRoutes = { Export: ExportScreen };

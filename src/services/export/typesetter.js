@@ -1,0 +1,78 @@
+// Text for Skia. Plain drawText knows one typeface, so whatever Inter lacks, such as a Chinese
+// title, goes through Paragraph, which falls back to the phone's own fonts.
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold/index.js';
+import { FontWeight, loadData, Skia } from '@shopify/react-native-skia';
+import { device } from '../device.js';
+
+// Phones round a text's width to whole pixels, so it is measured large and scaled down.
+const MEASURING_SIZE = 200;
+const UNWRAPPED = 100_000;
+const LATIN = /^[ -~\u00a0-\u017f–]*$/;
+
+const typefaces = new Map();
+
+async function loadTypeface(source) {
+  if (!typefaces.has(source)) {
+    typefaces.set(
+      source,
+      await loadData(source, (data) => Skia.Typeface.MakeFreeTypeFaceFromData(data)),
+    );
+  }
+  return typefaces.get(source);
+}
+
+function createFont(typeface) {
+  const font = Skia.Font(typeface, MEASURING_SIZE);
+  font.setLinearMetrics(true);
+  return font;
+}
+
+/** Measures and draws one line at a time. */
+export async function createTypesetter({ title, language }) {
+  const sources = [Inter_600SemiBold, ...device.fonts.extraFor({ title, language })];
+  const faces = await Promise.all(sources.map(loadTypeface));
+  const fontFamilies = faces.map((_, index) => `Export ${index}`);
+  const provider = Skia.TypefaceFontProvider.Make();
+  faces.forEach((face, index) => provider.registerFont(face, fontFamilies[index]));
+  const [measuringFont, font] = [createFont(faces[0]), createFont(faces[0])];
+
+  function withParagraph(text, { size, ink }, work) {
+    const builder = Skia.ParagraphBuilder.Make({ maxLines: 1 }, provider);
+    const paragraph = builder
+      .pushStyle({
+        color: Skia.Color(ink),
+        fontFamilies,
+        fontSize: size,
+        fontStyle: { weight: FontWeight.SemiBold },
+        locale: language,
+      })
+      .addText(text)
+      .build();
+    paragraph.layout(UNWRAPPED);
+    const result = work(paragraph);
+    paragraph.dispose();
+    return result;
+  }
+
+  return {
+    /** The width of the text at size 1. */
+    measure(text) {
+      const style = { size: MEASURING_SIZE, ink: 'black' };
+      const width = LATIN.test(text)
+        ? measuringFont.getTextWidth(text)
+        : withParagraph(text, style, (paragraph) => paragraph.getLongestLine());
+      return width / MEASURING_SIZE;
+    },
+
+    draw(canvas, text, { left, baseline, size, ink, paint }) {
+      if (LATIN.test(text)) {
+        font.setSize(size);
+        canvas.drawText(text, left, baseline, paint, font);
+        return;
+      }
+      withParagraph(text, { size, ink }, (paragraph) =>
+        paragraph.paint(canvas, left, baseline - paragraph.getLineMetrics()[0].baseline),
+      );
+    },
+  };
+}
