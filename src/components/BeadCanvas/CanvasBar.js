@@ -1,0 +1,40 @@
+// A pill of controls that floats at the foot of a canvas. Give the canvas BAR_ROOM as `bottomInset`.
+import { StyleSheet, View } from 'react-native';
+import { FORM_WIDTH, GUTTER, makeStyles, radius, space, TOUCH_SIZE } from '../../theme/index.js';
+
+export const BAR_ROOM = TOUCH_SIZE + space.xs + space.sm + GUTTER;
+
+export function Pill({ style, ...props }) {
+  return <View style={[useStyles().pill, style]} {...props} />;
+}
+
+/** It spans the canvas, or with `compact` only its children. */
+export function CanvasBar({ compact, children }) {
+  return (
+    <View style={styles.foot}>
+      <Pill style={!compact && styles.wide}>{children}</Pill>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  foot: {
+    position: 'absolute',
+    left: GUTTER,
+    right: GUTTER,
+    bottom: space.sm,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  wide: { width: '100%', maxWidth: FORM_WIDTH, padding: space.xs / 2 },
+});
+
+const useStyles = makeStyles((theme) => ({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.round,
+    backgroundColor: theme.card,
+    boxShadow: `0 2px 10px ${theme.shadow}`,
+  },
+}));
