@@ -1,6 +1,7 @@
 // Where an underlay lies, in pegs. The picture is flipped left to right first, then turned
 // clockwise about its center. Worklets here also run on the UI thread, under the fingers.
 import { clamp } from '../clamp.js';
+import { countColors, totalBeads } from '../pattern/countColors.js';
 
 const STARTING_OPACITY = 50;
 const SHORTEST_LONG_SIDE = 2;
@@ -87,8 +88,9 @@ export function dragUnderlay(underlay, board, motion) {
   return carry(underlay, board, { ...motion, turn });
 }
 
-/** One exact step: pegs to move by, a factor to grow by, degrees to turn by. */
-export function nudgeUnderlay(underlay, board, { dx = 0, dy = 0, zoom = 1, turn = 0 }) {
+/** One exact step: pegs to move and widen by, degrees to turn by. */
+export function nudgeUnderlay(underlay, board, { dx = 0, dy = 0, widen = 0, turn = 0 }) {
+  const zoom = 1 + widen / underlay.width;
   const from = { x: underlay.centerX, y: underlay.centerY };
   return carry(underlay, board, { from, to: { x: from.x + dx, y: from.y + dy }, zoom, turn });
 }
@@ -140,11 +142,6 @@ export const alignedUnderlay = (file, { width, height }) => ({
   above: true,
 });
 
-export function newUnderlay(file, picture, board) {
-  const upright = { ...alignedUnderlay(file, picture), visible: true, above: false };
-  return fitUnderlay(upright, board);
-}
-
 /** Shown, and strongly enough to be seen. */
 export const revealUnderlay = (underlay) => ({
   ...underlay,
@@ -152,6 +149,10 @@ export const revealUnderlay = (underlay) => ({
   opacity: underlay.opacity || STARTING_OPACITY,
 });
 
-/** Another picture, fitted afresh, with the old one's opacity and layer. */
-export const replaceUnderlay = ({ opacity, above }, file, picture, board) =>
-  revealUnderlay({ ...newUnderlay(file, picture, board), opacity, above });
+/** A newly chosen picture, fitted and plain to see. It keeps the opacity and layer of the last. */
+export function underlayFor(pattern, file, picture) {
+  const isMostlyBeads = totalBeads(countColors(pattern.cells)) > pattern.cells.length / 2;
+  const { opacity = STARTING_OPACITY, above = isMostlyBeads } = pattern.underlay ?? {};
+  const upright = revealUnderlay({ ...alignedUnderlay(file, picture), opacity, above });
+  return fitUnderlay(upright, pattern);
+}

@@ -1,5 +1,5 @@
 // Reads the picture beneath a peg, for the trace brush and the eyedropper.
-import { packRgb } from '../color/index.js';
+import { createMatcher, packRgb } from '../color/index.js';
 import { EMPTY } from '../pattern/limits.js';
 
 export const CLEAR = -1;
@@ -91,8 +91,19 @@ export function createColorReader(underlay, { data, width, height }) {
   };
 }
 
-/** Returns `(x, y) => palette index`, or EMPTY. `nearest` is a matcher over the allowed beads. */
-export function createBeadSampler(underlay, pixels, nearest) {
+let lastUsed = { colors: [] };
+
+/** Stroke after stroke asks for the same beads, and a matcher is slow to build and quick to reuse. */
+function matcherFor(colors) {
+  const known = lastUsed.colors;
+  const isSame = known.length === colors.length && known.every((color, i) => color === colors[i]);
+  if (!isSame) lastUsed = { colors, nearest: createMatcher(colors) };
+  return lastUsed.nearest;
+}
+
+/** Returns `(x, y) => the index of the nearest of colors`, or EMPTY. */
+export function createBeadSampler(underlay, pixels, colors) {
+  const nearest = matcherFor(colors);
   const colorUnder = createColorReader(underlay, pixels);
   return (x, y) => {
     const rgb = colorUnder(x, y);

@@ -1,6 +1,6 @@
 // Placing an underlay, keeping it on the pegs, and reading it.
 import fc from 'fast-check';
-import { createMatcher, hexToRgb } from '../color/index.js';
+import { hexToRgb } from '../color/index.js';
 import { getPalette, solidColors } from '../palettes/index.js';
 import { flipUnderlay, rotateUnderlay, shiftUnderlay } from './follow.js';
 import {
@@ -9,9 +9,8 @@ import {
   fillUnderlay,
   fitUnderlay,
   mirrorUnderlay,
-  newUnderlay,
   nudgeUnderlay,
-  replaceUnderlay,
+  underlayFor,
 } from './place.js';
 import { CLEAR, createBeadSampler, createColorReader } from './sample.js';
 
@@ -53,13 +52,18 @@ const anyUnderlay = fc
   .map((place) => ({ ...alignedUnderlay('a.png', place), ...place }));
 
 describe('placing', () => {
-  const board = { width: 20, height: 20 };
-  const fitted = newUnderlay('a.png', quarters, board);
+  const board = { width: 20, height: 20, cells: new Uint16Array(400), underlay: null };
+  const fitted = underlayFor(board, 'a.png', quarters);
   const still = { from: { x: 5, y: 10 }, to: { x: 5, y: 10 }, zoom: 1, turn: 0 };
 
   test('a new picture is fitted, centered and shown', () => {
     expect(fitted).toMatchObject({ centerX: 10, centerY: 10, width: 20, height: 10 });
     expect(fitted).toMatchObject({ visible: true, above: false, opacity: 50 });
+  });
+
+  test('a new picture goes over the beads when they would hide it', () => {
+    const full = { ...board, cells: new Uint16Array(400).fill(7, 100) };
+    expect(underlayFor(full, 'a.png', quarters).above).toBe(true);
   });
 
   test('fill covers every peg at any angle, and fit loses no corner', () => {
@@ -98,7 +102,7 @@ describe('placing', () => {
   test('a picture cannot be dragged away or shrunk to nothing', () => {
     const away = nudgeUnderlay(fitted, board, { dx: 900, dy: -900 });
     expect(readAll(away, board)[0][19]).toBe(BLUE);
-    expect(nudgeUnderlay(fitted, board, { zoom: 1e-9 })).toMatchObject({ width: 2, height: 1 });
+    expect(nudgeUnderlay(fitted, board, { widen: -99 })).toMatchObject({ width: 2, height: 1 });
   });
 
   test('a mirror works as the user sees the picture, however it is turned', () => {
@@ -111,7 +115,8 @@ describe('placing', () => {
   });
 
   test('a replacement keeps the opacity and layer, and can always be seen', () => {
-    const replace = (old) => replaceUnderlay({ ...fitted, ...old }, 'b.png', quarters, board);
+    const replace = (old) =>
+      underlayFor({ ...board, underlay: { ...fitted, ...old } }, 'b.png', quarters);
     expect(replace({ opacity: 80, above: true, visible: false, rotation: 30 })).toEqual({
       ...fitted,
       file: 'b.png',
@@ -182,7 +187,7 @@ describe('reading', () => {
     const colors = solidColors(getPalette('hama-midi'));
     const sprite = paint(4, 3, (x, y) => hexToRgb(colors[y * 4 + x].hex));
     const underlay = alignedUnderlay('a.png', sprite);
-    const beadAt = createBeadSampler(underlay, sprite, createMatcher(colors));
+    const beadAt = createBeadSampler(underlay, sprite, colors);
     const traced = Array.from({ length: 12 }, (_, i) => beadAt(i % 4, Math.floor(i / 4)));
     expect(traced).toEqual(colors.slice(0, 12).map((color) => color.index));
     expect([beadAt(-1, 0), beadAt(4, 0), beadAt(0, 3)]).toEqual([0, 0, 0]);
