@@ -1,2 +1,7 @@
 // This area's stack screens, by route name.
-export const buildRoutes = {};
+import { BuildViewScreen } from '../../screens/design/BuildViewScreen/index.js';
+
+export const buildRoutes = {
+  // A swipe pans the board, and must not also go back.
+  BuildView: { component: BuildViewScreen, options: { gestureEnabled: false } },
+};
