@@ -1,5 +1,6 @@
 // The two forms that a picture takes on its way to beads.
 //   A raster is `{width, height, pixels}`, each pixel its RGBA bytes read as one number: 0xAABBGGRR.
+//   The number is signed, so `pixel < 0` says that the pixel is at least half opaque.
 //   A mosaic is `{width, height, colors}`, with one 0xRRGGBB or NO_COLOR for each peg.
 
 export const NO_COLOR = -1;
@@ -10,6 +11,18 @@ export function toRaster({ width, height, data }) {
 }
 
 export const wholeRect = ({ width, height }) => ({ x: 0, y: 0, width, height });
+
+/** The steps to a cell's eight neighbors, in a grid `width` across. */
+export const neighborOffsets = (width) => [
+  -1,
+  1,
+  -width,
+  width,
+  -width - 1,
+  -width + 1,
+  width - 1,
+  width + 1,
+];
 
 export const pixelToRgb = (pixel) =>
   ((pixel & 255) << 16) | (pixel & 0xff00) | ((pixel >> 16) & 255);
@@ -29,3 +42,18 @@ export function channelGap(first, second) {
 /** The color whose channels are these sums, each divided by `weight`. */
 export const meanRgb = (red, green, blue, weight) =>
   ((red / weight + 0.5) << 16) | ((green / weight + 0.5) << 8) | (blue / weight + 0.5);
+
+/** A pixel's brightness, 0 to 255. */
+export const lumaOf = (pixel) =>
+  (77 * (pixel & 255) + 150 * ((pixel >> 8) & 255) + 29 * ((pixel >> 16) & 255)) >> 8;
+
+/** A Map from each of a mosaic's colors to its number of cells, or null if there are over `limit`. */
+export function* countUses(colors, limit) {
+  const uses = new Map();
+  for (let i = 0; i < colors.length; i++) {
+    if (colors[i] !== NO_COLOR) uses.set(colors[i], (uses.get(colors[i]) ?? 0) + 1);
+    if (uses.size > limit) return null;
+    if ((i & 8191) === 0) yield 0;
+  }
+  return uses;
+}

@@ -1,7 +1,8 @@
 // Cleans up stray beads: those that touch no other bead of their color, not even at a corner.
 import { colorDifference, hexToLab } from '../color/index.js';
-import { getPalette } from '../palettes/index.js';
+import { neighborOffsets } from '../convert/raster.js';
 import { finish } from '../convert/stages.js';
+import { getPalette } from '../palettes/index.js';
 import { EMPTY } from './limits.js';
 
 // A lone bead this unlike everything around it was meant: an eye, a spark, a seed.
@@ -25,7 +26,7 @@ export function* removeStraysInSteps(pattern, { keepAccents = false } = {}) {
   for (let y = 0; y < height; y++) {
     padded.set(pattern.cells.subarray(y * width, (y + 1) * width), rowStart(y));
   }
-  const around = [-1, 1, -stride, stride, -stride - 1, -stride + 1, stride - 1, stride + 1];
+  const around = neighborOffsets(stride);
 
   function replacementAt(at, own) {
     for (let side = 0; side < 8; side++) if (padded[at + around[side]] === own) return own;

@@ -1,40 +1,43 @@
 // Pixel art keeps its shading only if each of its colors gets a bead of its own.
 import { colorDifference, hexToLab, rgbToLab } from '../../color/index.js';
-import { NO_COLOR } from '../raster.js';
+import { countUses } from '../raster.js';
 
 // Past this much extra error, a bead of its own is a wrong color and sharing one looks better.
 const MAX_EXCESS = 14;
 // Colors closer than this look the same, and may share a bead.
 const SAME_LOOK = 1.5;
+const MAX_SHADES = 256;
 
-/** A Map from each color of the mosaic to its bead, or null if there are over `count` colors. */
+/** A Map from each color of the mosaic to its bead, or null if over `count` colors can be told apart. */
 export function* distinctBeads({ colors }, beads, count) {
-  const uses = new Map();
-  for (let i = 0; i < colors.length; i++) {
-    if (colors[i] !== NO_COLOR) uses.set(colors[i], (uses.get(colors[i]) ?? 0) + 1);
-    if (uses.size > count) return null;
-    if ((i & 8191) === 0) yield 0;
+  const uses = yield* countUses(colors, MAX_SHADES);
+  if (!uses) return null;
+  const inks = [];
+  for (const [rgb, cellCount] of [...uses].sort((first, second) => second[1] - first[1])) {
+    const lab = rgbToLab(rgb);
+    const twin = inks.find((ink) => colorDifference(lab, ink.lab) < SAME_LOOK);
+    if (twin) twin.shades.push(rgb);
+    else if (inks.push({ lab, cellCount, shades: [rgb] }) > count) return null;
+    yield 0;
   }
 
   const beadLabs = beads.map(({ hex }) => hexToLab(hex));
-  const inks = [];
-  for (const [rgb, cellCount] of uses) {
-    const lab = rgbToLab(rgb);
-    const errors = beadLabs.map((beadLab) => colorDifference(lab, beadLab));
+  for (const ink of inks) {
+    const errors = beadLabs.map((beadLab) => colorDifference(ink.lab, beadLab));
     const limit = Math.min(...errors) + MAX_EXCESS;
-    const weight = Math.log2(1 + cellCount);
-    const choices = beads
+    const weight = Math.log2(1 + ink.cellCount);
+    ink.sharingCost = limit ** 2 * weight;
+    ink.choices = beads
       .map((bead, i) => ({ bead, cost: errors[i] ** 2 * weight }))
       .filter((_, i) => errors[i] <= limit)
       .sort((first, second) => first.cost - second.cost);
-    const twin = inks.find((ink) => !ink.twin && colorDifference(lab, ink.lab) < SAME_LOOK);
-    inks.push({ rgb, lab, choices, twin, sharingCost: limit ** 2 * weight });
-    yield inks.length / uses.size;
+    yield 0.5;
   }
 
-  const won = yield* auction(inks.filter(({ twin }) => !twin));
-  const beadOf = (ink) => won.get(ink) ?? ink.choices[0].bead;
-  return new Map(inks.map((ink) => [ink.rgb, beadOf(ink.twin ?? ink)]));
+  const won = yield* auction(inks);
+  return new Map(
+    inks.flatMap((ink) => ink.shades.map((rgb) => [rgb, won.get(ink) ?? ink.choices[0].bead])),
+  );
 }
 
 /** Colors that want the same bead bid its price up, until the one that loses least moves on. */

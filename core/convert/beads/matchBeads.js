@@ -1,13 +1,13 @@
 // From a mosaic's colors to at most `maxColors` beads.
+import { getPalette } from '../../palettes/index.js';
 import { countColors } from '../../pattern/countColors.js';
+import { Problem } from '../../Problem.js';
+import { allowedIndexes } from '../settings.js';
 import { between } from '../stages.js';
 import { chooseBeads } from './chooseBeads.js';
 import { clusterColors } from './clusterColors.js';
 import { distinctBeads } from './distinctBeads.js';
 import { placeBeads, placeNearest } from './placeBeads.js';
-import { getPalette } from '../../palettes/index.js';
-import { Problem } from '../../Problem.js';
-import { allowedIndexes } from '../settings.js';
 
 /** The mosaic's cells. Beads stay in palette order throughout, so that ties always fall alike. */
 export function* matchBeads(mosaic, options) {
@@ -22,6 +22,10 @@ export function* matchBeads(mosaic, options) {
   }
   const clusters = yield* between(0.1, 0.2, clusterColors(mosaic));
   const chosen = yield* between(0.2, 0.4, chooseBeads(clusters, beads, { count, kept }));
+  // Spare places go to the beads that dithering would most like to mix in.
+  if (dither && chosen.length < count) {
+    return yield* between(0.4, 1, keepMostUsed(mosaic, beads, { count, kept: chosen, dither }));
+  }
   const inOrder = beads.filter((bead) => chosen.includes(bead));
   return yield* between(0.4, 1, placeBeads(mosaic, inOrder, dither));
 }

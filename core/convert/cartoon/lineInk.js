@@ -1,0 +1,68 @@
+// Which ink a dark line was drawn in.
+import { lumaOf } from '../raster.js';
+import { NO_INK } from './readDrawing.js';
+import { distanceToBlend, toneOf } from './tones.js';
+
+// Transparency is lighter than white, so that even a pale line stands out against it.
+export const CLEAR_LEVEL = 320;
+// In pixels. A line thinner than this is nowhere its full color.
+const SOLID_THICKNESS = 3;
+const MIN_HAIRLINE_DEPTH = 40;
+const MIN_HAIRLINE_COVER = 0.25;
+const OPAQUE = 0xff000000;
+
+/** A pixel's brightness, from 0 for black to CLEAR_LEVEL. */
+export const levelOf = (pixel) =>
+  CLEAR_LEVEL - (((CLEAR_LEVEL - lumaOf(pixel)) * ((pixel >>> 24) + 1)) >> 8);
+
+/**
+ * The ink of the dip that a scan found `at` a pixel, between the pixels `before` and `after`, or
+ * NO_INK if no ink explains it.
+ */
+export function lineInk(pixels, { inks, inkOf }, { at, sideStep, length, depth, before, after }) {
+  let core = pixels[at];
+  let coreLevel = levelOf(core);
+  const groundLevel = coreLevel + depth;
+  const half = groundLevel - (depth >> 1);
+  let thickness = 0;
+  // The scan may only have touched the line's soft edge, so look to each side.
+  for (let offset = -2; offset <= 2; offset++) {
+    const pixel = pixels[at + offset * sideStep];
+    const level = levelOf(pixel);
+    if (level <= half) thickness++;
+    if (level < coreLevel) {
+      core = pixel;
+      coreLevel = level;
+    }
+  }
+  // Against transparency a thin line fades in alpha, and keeps its color.
+  if (Math.min(length, thickness) >= SOLID_THICKNESS || (before | after) >= 0) {
+    const ink = inkOf(core | OPAQUE);
+    if (inks[ink].luma <= half) return ink;
+  }
+  if (depth < MIN_HAIRLINE_DEPTH) return NO_INK;
+  return hairlineInk(inks, toneOf(core), groundLevel, toneOf(meanOf(before, after)));
+}
+
+/** The mean of two pixels, or the one that is not transparent. */
+function meanOf(first, second) {
+  if ((first & second) >= 0) return Math.min(first, second);
+  return ((first & 0xfefefe) >> 1) + ((second & 0xfefefe) >> 1);
+}
+
+/** The ink that, thinned with the ground, best gives the core's tone. Dark inks are the likelier. */
+function hairlineInk(inks, core, groundLuma, ground) {
+  const darkest = groundLuma - (groundLuma - core.luma) / MIN_HAIRLINE_COVER;
+  let best = NO_INK;
+  let least = Infinity;
+  for (let ink = 1; ink < inks.length; ink++) {
+    const { luma } = inks[ink];
+    if (luma < darkest || luma > (core.luma + groundLuma) / 2) continue;
+    const misfit = distanceToBlend(core, ground, inks[ink]) + luma / 8;
+    if (misfit < least) {
+      best = ink;
+      least = misfit;
+    }
+  }
+  return best;
+}
