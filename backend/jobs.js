@@ -1,12 +1,20 @@
 // Timed work, on pg-boss. A job is a sweep that finds what is due in the tables, so a missed or
 // doubled run does no harm.
+import { setImmediate } from 'node:timers/promises';
+
 import PgBoss from 'pg-boss';
 
 // Any number of waiting calls are answered by one sweep.
 const WORKER = { batchSize: 1000, pollingIntervalSeconds: 1 };
 
 export async function openJobs(db, definitions, log) {
-  const boss = new PgBoss({ db: { executeSql: db.executeSql } });
+  const unfinished = new Set();
+  function track(promise) {
+    unfinished.add(promise);
+    return promise.finally(() => unfinished.delete(promise));
+  }
+
+  const boss = new PgBoss({ db: { executeSql: (...query) => track(db.executeSql(...query)) } });
   boss.on('error', (error) => log.error({ err: error }, 'The job queue failed'));
   await boss.start();
   await db.transaction(async (turn) => {
@@ -25,7 +33,7 @@ export async function openJobs(db, definitions, log) {
         await boss.send(name, {});
         await boss.work(name, WORKER, async () => {
           try {
-            await run(context);
+            await track(run(context));
           } catch (error) {
             log.error({ err: error, job: name }, 'A job failed; its next run tries again');
           }
@@ -33,6 +41,13 @@ export async function openJobs(db, definitions, log) {
       }
     },
 
-    stop: () => boss.stop({ graceful: true, wait: true, timeout: 20_000 }),
+    async stop() {
+      await boss.stop({ graceful: true, wait: true, timeout: 20_000 });
+      // pg-boss does not wait for a worker that is still fetching, or for what that then starts.
+      while (unfinished.size > 0) {
+        await Promise.allSettled(unfinished);
+        await setImmediate();
+      }
+    },
   };
 }

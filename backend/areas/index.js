@@ -5,6 +5,7 @@
 //   gateways        (settings, clock) => ({ name: gateway })
 //   deleteAccount   (ctx, userId), inside the deletion's transaction; a Refusal stops it
 //   mayViewMedia    (ctx, mediaId, viewer) => whether a picture shows to someone but its owner
+//   payables        { kind: payable }, as services/payments/payables.js describes
 import { accountsArea } from './accounts.js';
 import { baseArea } from './base.js';
 import { commissionsArea } from './commissions.js';

@@ -1,5 +1,5 @@
 // Checks a request's fields and leaves the clean values in `req.input`.
-import { matchedData, query } from 'express-validator';
+import { body, matchedData, query } from 'express-validator';
 
 import { Problem } from '../../core/Problem.js';
 import { readText } from '../../core/text/readText.js';
@@ -42,6 +42,12 @@ export const field = {
   boolean: (chain) => single(chain).isBoolean().toBoolean(),
   oneOf: (chain, values) => single(chain).isIn(values),
   list: (chain, { min = 0, max }) => chain.isArray({ min, max }),
+  /** The chains for an object in the body that has a reader for each of its strings. */
+  group: (name, readers, { optional = false } = {}) =>
+    Object.entries(readers).map(([key, reader]) => {
+      const chain = body(`${name}.${key}`);
+      return readString((optional ? chain.if(body(name).exists()) : chain).default(''), reader);
+    }),
 };
 
 export const pageFields = [

@@ -38,5 +38,12 @@ export async function endSession({ db }, token) {
   await db.run('DELETE FROM sessions WHERE token_hash = $1', [digest(token)]);
 }
 
+export async function endOtherSessions({ db }, userId, keptToken) {
+  await db.run('DELETE FROM sessions WHERE user_id = $1 AND token_hash <> $2', [
+    userId,
+    digest(keptToken),
+  ]);
+}
+
 export const forgetIdleSessions = ({ db, clock }) =>
   db.run('DELETE FROM sessions WHERE used_at <= $1', [before(clock.now(), IDLE_LIMIT)]);
