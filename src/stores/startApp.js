@@ -5,6 +5,7 @@ import { startTranslations } from '../locales/index.js';
 import { provideDevice } from '../services/device.js';
 import { sweepPictures } from '../services/pictures/keptPictures.js';
 import { setAsideRecords } from '../services/storage/setAside.js';
+import { keepInTouch } from './keepInTouch.js';
 import { watchNetwork } from './networkStore.js';
 import { restoreSession } from './sessionStore.js';
 import { useSettings } from './settingsStore.js';
@@ -20,5 +21,6 @@ export async function startApp(device) {
   provideDevice(device);
   watchNetwork();
   await restoreSession();
+  keepInTouch();
   sweepPictures().catch(showError);
 }
