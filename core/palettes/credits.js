@@ -22,8 +22,7 @@ export const KIT_SOURCE = {
 export const CONTRIBUTORS =
   'Perlervault, Jeppewl, LThanda, Exodeca1, BIORIO, rYonder, Tryk47, LizzyJanee, SteelSkyStudios, galaxy, felix-oq, jweeks2023, surf00049, KintaroOe, toptierbeads.com, abearxiong, Zippland';
 
-export const MIT_TERMS =
-  `Permission is hereby granted, free of charge, to any person obtaining a copy
+const SOFTWARE_TERMS = `Permission is hereby granted, free of charge, to any person obtaining a copy
 of this software and associated documentation files (the "Software"), to deal
 in the Software without restriction, including without limitation the rights
 to use, copy, modify, merge, publish, distribute, sublicense, and/or sell
@@ -40,3 +39,12 @@ AUTHORS OR COPYRIGHT HOLDERS BE LIABLE FOR ANY CLAIM, DAMAGES OR OTHER
 LIABILITY, WHETHER IN AN ACTION OF CONTRACT, TORT OR OTHERWISE, ARISING FROM,
 OUT OF OR IN CONNECTION WITH THE SOFTWARE OR THE USE OR OTHER DEALINGS IN THE
 SOFTWARE.`.replace(/(\S)\n(?=\S)/g, '$1 ');
+
+// pindou-color-data words the same terms for data.
+const DATA_TERMS = SOFTWARE_TERMS.replaceAll('software', 'data')
+  .replaceAll('Software', 'Data')
+  .replaceAll('SOFTWARE', 'DATA');
+
+export const LICENCES = [SOFTWARE_TERMS, DATA_TERMS].map(
+  (terms, position) => `${PALETTE_SOURCES[position].notice}\n\n${terms}`,
+);

@@ -48,23 +48,28 @@ export function sizeInCm(pattern) {
   return { width: pattern.width * pitchCm, height: pattern.height * pitchCm };
 }
 
-/** Sizes to start from: one, two and four standard boards, and the usual mini boards for small beads. */
+/** The standard board, then the mini boards that users of this palette mostly have. */
+export function usualBoards(palette) {
+  const boards = boardsFor(palette);
+  const ownBrand = boards.filter((board) => board.brand === palette.brand);
+  return [
+    getBoard(),
+    ...(ownBrand.length > 0 ? ownBrand : boards.filter((board) => board.isCommon)),
+  ];
+}
+
+/** Sizes to start from: one, two and four standard boards, and each usual mini board. */
 export function boardPresets(palette) {
-  const { pegs } = getBoard();
-  const joined = [
-    [1, 1],
-    [2, 1],
-    [2, 2],
-  ].map(([across, down]) => ({
+  const preset = ({ id, pegs }, across = 1, down = 1) => ({
     width: pegs * across,
     height: pegs * down,
-    boardId: DEFAULT_BOARD_ID,
-  }));
-  const minis = boardsFor(palette).filter((board) => board.beadSizeMm);
-  const ownBrand = minis.filter((board) => board.brand === palette.brand);
-  const usual = ownBrand.length > 0 ? ownBrand : minis.filter((board) => board.isCommon);
+    boardId: id,
+  });
+  const [standard, ...minis] = usualBoards(palette);
   return [
-    ...joined,
-    ...usual.map((board) => ({ width: board.pegs, height: board.pegs, boardId: board.id })),
+    preset(standard),
+    preset(standard, 2),
+    preset(standard, 2, 2),
+    ...minis.map((board) => preset(board)),
   ];
 }

@@ -25,3 +25,9 @@ export function fitWithin({ width, height }, maxSide) {
     height: Math.max(1, Math.round(height * scale)),
   };
 }
+
+/** The same shape, as large as fits in `room`. */
+export function containIn({ width, height }, room) {
+  const scale = Math.min(room.width / width, room.height / height);
+  return { width: width * scale, height: height * scale };
+}

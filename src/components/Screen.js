@@ -8,9 +8,18 @@ const WIDTHS = { form: FORM_WIDTH + 2 * GUTTER, page: PAGE_WIDTH };
 
 /**
  * With `scroll` the body scrolls and is padded and spaced; without, it is bare, for a list or a
- * canvas. `width` is "form", "page" or "full". `tab` marks a screen that sits above the tab bar.
+ * canvas. `width` is "form", "page" or "full". `tab` marks a tab's own screen, and
+ * `aboveTabs` one that is stacked inside a tab.
  */
-export function Screen({ children, footer, scroll, width = 'page', refreshControl, ...header }) {
+export function Screen({
+  children,
+  footer,
+  scroll,
+  width = 'page',
+  refreshControl,
+  aboveTabs,
+  ...header
+}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const maxWidth = WIDTHS[width];
@@ -33,7 +42,7 @@ export function Screen({ children, footer, scroll, width = 'page', refreshContro
         <View style={[column, styles.body]}>{children}</View>
       )}
       {footer && <View style={[column, styles.footer]}>{footer}</View>}
-      {!header.tab && <View style={{ height: insets.bottom }} />}
+      {!header.tab && !aboveTabs && <View style={{ height: insets.bottom }} />}
     </KeyboardAvoidingView>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import {
   CONTRIBUTORS,
   KIT_SOURCE,
-  MIT_TERMS,
+  LICENCES,
   PALETTE_SOURCES,
 } from '../../../core/palettes/credits.js';
 import { ListRow, Section } from '../../components/ListRow.js';
@@ -40,9 +40,11 @@ export function AboutScreen() {
         <ListRow title={t('settings.contributors')} subtitle={CONTRIBUTORS} />
       </Section>
       <Section title={t('settings.mitLicence')}>
-        <Text variant="note" tone="muted" style={styles.paragraph}>
-          {MIT_TERMS}
-        </Text>
+        {LICENCES.map((licence) => (
+          <Text key={licence} variant="note" tone="muted" style={styles.paragraph}>
+            {licence}
+          </Text>
+        ))}
       </Section>
     </Screen>
   );

@@ -1,0 +1,149 @@
+// The pattern as it would be generated, with its facts. Holding the button shows the original instead.
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { boardGrid, sizeInCm } from '../../../../../core/pattern/boards.js';
+import { totalBeads } from '../../../../../core/pattern/countColors.js';
+import { containIn } from '../../../../../core/picture/crop.js';
+import { BeadCanvas } from '../../../../components/BeadCanvas/index.js';
+import { ColorStrip } from '../../../../components/beads/ColorStrip.js';
+import { Card } from '../../../../components/Card.js';
+import { Icon } from '../../../../components/Icon.js';
+import { ProgressBar } from '../../../../components/ProgressBar.js';
+import { Row } from '../../../../components/Row.js';
+import { LoadingState } from '../../../../components/States.js';
+import { Text } from '../../../../components/Text.js';
+import { Touchable } from '../../../../components/Touchable.js';
+import { useFormat } from '../../../../hooks/useFormat.js';
+import { useMeasuredSize } from '../../../../hooks/useMeasuredSize.js';
+import { describeError } from '../../../../services/describeError.js';
+import { makeStyles, radius, space, TOUCH_SIZE } from '../../../../theme/index.js';
+import { PictureView } from './PictureView.js';
+
+function Facts({ result, error }) {
+  const styles = useStyles();
+  const format = useFormat();
+  const { t } = useTranslation();
+  if (error || result.legend.length === 0) {
+    return (
+      <Text role="alert" variant="note" tone="danger" style={styles.facts}>
+        {error ? describeError(error) : t('convert.nothingLeft')}
+      </Text>
+    );
+  }
+  const cm = sizeInCm(result);
+  const length = (value) => format.number(value < 10 ? value : Math.round(value));
+  const facts = [
+    `${result.width}×${result.height}`,
+    t('common.beads', { count: totalBeads(result.legend) }),
+    t('common.colors', { count: result.legend.length }),
+    `${length(cm.width)}×${length(cm.height)} cm`,
+    t('common.boards', { count: boardGrid(result).count }),
+  ];
+  return (
+    <Text variant="note" tone="muted" style={styles.facts}>
+      {facts.join(' · ')}
+    </Text>
+  );
+}
+
+const Beads = memo(function Beads({ result }) {
+  const { t } = useTranslation();
+  return <BeadCanvas pattern={result} accessibilityLabel={t('convert.preview')} />;
+});
+
+function Picture({ result, room, onPickPoint }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const [isComparing, setIsComparing] = useState(false);
+  const size = containIn(result, room);
+  const { sourceRect } = result;
+  const tap = Gesture.Tap()
+    .enabled(Boolean(onPickPoint))
+    .runOnJS(true)
+    .onEnd(({ x, y }) =>
+      onPickPoint({
+        x: sourceRect.x + (x / size.width) * sourceRect.width,
+        y: sourceRect.y + (y / size.height) * sourceRect.height,
+      }),
+    );
+  return (
+    <>
+      <GestureDetector gesture={tap}>
+        <View collapsable={false} style={size}>
+          <Beads result={result} />
+          {isComparing && (
+            <View style={styles.original}>
+              <PictureView image={result.picture} part={sourceRect} size={size} />
+            </View>
+          )}
+        </View>
+      </GestureDetector>
+      <Touchable
+        label={t('convert.compare')}
+        onPressIn={() => setIsComparing(true)}
+        onPressOut={() => setIsComparing(false)}
+        style={styles.compare}
+      >
+        <Row gap={6} style={styles.pill}>
+          <Icon name="eye-outline" size={16} tone="onOverlay" />
+          <Text variant="tag" tone="onOverlay" style={styles.unselectable}>
+            {t('convert.compare')}
+          </Text>
+        </Row>
+      </Touchable>
+    </>
+  );
+}
+
+export function Preview({ result, error, progress, grows, onPickPoint }) {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const [room, onLayout] = useMeasuredSize();
+  const height = useWindowDimensions().height * 0.36;
+  return (
+    <Card flush style={grows ? styles.grown : [styles.shrinks, { height }]}>
+      <View onLayout={onLayout} style={styles.stage}>
+        {result && room && <Picture result={result} room={room} onPickPoint={onPickPoint} />}
+        {!result && !error && <LoadingState />}
+        {progress !== null && (
+          <ProgressBar label={t('convert.working')} progress={progress} style={styles.progress} />
+        )}
+      </View>
+      {result && (
+        <ColorStrip paletteId={result.paletteId} legend={result.legend} most={64} height={12} />
+      )}
+      {(result || error) && <Facts result={result} error={error} />}
+    </Card>
+  );
+}
+
+const useStyles = makeStyles((theme) => ({
+  grown: { flex: 1 },
+  shrinks: { flexShrink: 1 },
+  stage: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: theme.stage,
+  },
+  original: { position: 'absolute', backgroundColor: theme.board },
+  compare: {
+    position: 'absolute',
+    top: 2,
+    right: space.sm,
+    minHeight: TOUCH_SIZE,
+    justifyContent: 'center',
+  },
+  pill: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: radius.round,
+    backgroundColor: theme.overlay,
+  },
+  unselectable: { userSelect: 'none' },
+  progress: { position: 'absolute', left: space.md, right: space.md, bottom: space.md },
+  facts: { paddingHorizontal: space.md, paddingVertical: space.sm + 2 },
+}));
