@@ -22,11 +22,6 @@ import { getCurrentOrder } from '../services/shop/deadlines.js';
 import { actOnOrder } from '../services/shop/orderActions.js';
 import { listOrders } from '../services/shop/orderViews.js';
 
-const group = (name, readers) =>
-  Object.entries(readers).map(([key, read]) =>
-    field.readString(body(`${name}.${key}`).default(''), read),
-  );
-
 const orderId = field.id(param('orderId'));
 const note = field.readString(body('note'), readRefundNote);
 const listing = validate(...pageFields, field.oneOf(query('filter').optional(), ORDER_FILTERS));
@@ -54,7 +49,7 @@ export function orderRoutes() {
       field.id(body('lines.*.productId')),
       field.integer(body('lines.*.quantity'), { min: 1, max: MAX_QUANTITY }),
       field.integer(body('lines.*.priceFen'), PRICE_LIMITS),
-      ...group('address', ADDRESS_FIELDS),
+      ...field.group('address', ADDRESS_FIELDS),
     ),
     write((ctx, { user, input }) => checkout(ctx, user.id, input)),
   );
@@ -94,7 +89,7 @@ export function orderRoutes() {
 
   router.post(
     '/admin/orders/:orderId/ship',
-    asOperator('ship', ...group('tracking', TRACKING_FIELDS)),
+    asOperator('ship', ...field.group('tracking', TRACKING_FIELDS)),
   );
   router.post('/admin/orders/:orderId/refund', asOperator('refund'));
   router.post('/admin/orders/:orderId/decline-refund', asOperator('declineRefund', note));

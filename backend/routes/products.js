@@ -9,6 +9,7 @@ import {
   MAX_SEARCH_LENGTH,
   MAX_STOCK,
   PRODUCT_TEXTS,
+  readProductPictures,
 } from '../../core/shop/fields.js';
 import {
   body,
@@ -43,7 +44,10 @@ const productFields = [
   field.readString(body('description').default(''), PRODUCT_TEXTS.description),
   field.integer(body('priceFen'), PRICE_LIMITS),
   field.boolean(body('active')),
-  field.list(body('imageIds'), { min: 1, max: MAX_PRODUCT_PICTURES }),
+  field.read(
+    field.list(body('imageIds'), { max: MAX_PRODUCT_PICTURES }).bail(),
+    readProductPictures,
+  ),
   field.id(body('imageIds.*')),
 ];
 

@@ -1,4 +1,6 @@
 // A cart's limits, and how its lines compare with what the shop has now.
+import { Problem } from '../Problem.js';
+
 export const MAX_CART_LINES = 100;
 export const MAX_QUANTITY = 99;
 /** In fen: far above any real order, and within what Alipay takes in one payment. */
@@ -39,3 +41,33 @@ export const lineFor = (product, quantity) => ({
   priceFen: product.priceFen,
   quantity,
 });
+
+/** The cart with this line in it: in place of the same product's line, or else at the end. */
+export function withLine(lines, line) {
+  const isSame = (other) => other.productId === line.productId;
+  return lines.some(isSame)
+    ? lines.map((other) => (isSame(other) ? line : other))
+    : [...lines, line];
+}
+
+/** The cart with more of a product, or a Problem if that is more than can be bought. */
+export function withMore(lines, product, quantity) {
+  const inCart = lines.find((line) => line.productId === product.id)?.quantity ?? 0;
+  if (inCart + quantity > mostOf(product)) {
+    throw new Problem('shop.noMore', { most: mostOf(product), inCart });
+  }
+  if (inCart === 0 && lines.length >= MAX_CART_LINES) {
+    throw new Problem('shop.cartFull', { max: MAX_CART_LINES });
+  }
+  return withLine(lines, lineFor(product, inCart + quantity));
+}
+
+/** Joins two carts. A product in both keeps the larger quantity, so joining twice adds nothing. */
+export function joinCarts(lines, others) {
+  const byId = new Map();
+  for (const line of [...lines, ...others]) {
+    if (line.quantity > (byId.get(line.productId)?.quantity ?? 0)) byId.set(line.productId, line);
+  }
+  const joined = [...byId.values()];
+  return { lines: joined.slice(0, MAX_CART_LINES), leftOver: joined.slice(MAX_CART_LINES) };
+}

@@ -15,6 +15,11 @@ export const PRODUCT_TEXTS = {
   description: text({ max: 2000, required: false }),
 };
 
+export function readProductPictures(pictures) {
+  if (pictures.length === 0) throw new Problem('shop.pictureNeeded');
+  return pictures;
+}
+
 export const ADDRESS_FIELDS = {
   name: text({ max: 60 }),
   phone: (typed) => readPhone(typed),

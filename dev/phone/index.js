@@ -2,7 +2,7 @@
 import Constants from 'expo-constants';
 import { phoneDevice } from '../../src/device/index.js';
 import { apiUrlBeside } from '../addresses.js';
-import { payProvider } from './payProvider.js';
+import { payProvider } from '../browser/payProvider.js';
 
 export const developmentPhone = {
   ...phoneDevice,

@@ -22,7 +22,7 @@ export async function getOrder({ db, clock }, id, buyerId = null) {
   );
   if (!order) throw notFound();
   // A span and not a time, because a phone's clock may be wrong.
-  const secondsToPay = Math.max(0, Math.ceil((order.expiresAt - clock.now()) / 1000));
+  const secondsToPay = Math.max(0, order.expiresAt - clock.now()) / 1000;
   return { ...order, secondsToPay };
 }
 

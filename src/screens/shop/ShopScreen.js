@@ -1,7 +1,88 @@
+// The Shop tab: search, the four categories and their products.
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CATEGORIES } from '../../../core/shop/fields.js';
+import { ChipGroup } from '../../components/Chip.js';
+import { IconButton } from '../../components/IconButton.js';
+import { MasonryGrid } from '../../components/MasonryGrid.js';
+import {
+  NextPageFooter,
+  PullToRefresh,
+  QueryOfflineBanner,
+  QueryPlaceholder,
+} from '../../components/QueryStates.js';
 import { Screen } from '../../components/Screen.js';
+import { EmptyState } from '../../components/States.js';
+import { queryClient } from '../../services/api/queryClient.js';
+import { CartButton } from './components/CartButton.js';
+import { ProductCard } from './components/ProductCard.js';
+import { productQuery, productsQuery } from './shopQueries.js';
+import { useProductSearch } from './useProductSearch.js';
 
-export function ShopScreen() {
+export function ShopScreen({ navigation }) {
   const { t } = useTranslation();
-  return <Screen tab title={t('common.tabs.shop')} />;
+  const [category, setCategory] = useState(null);
+  const { query, field, noMatches } = useProductSearch(productsQuery, { category });
+
+  function open(product) {
+    // The page then opens at once, and offline too.
+    queryClient.setQueryData(productQuery(product.id).queryKey, product);
+    navigation.navigate('Product', { productId: product.id });
+  }
+
+  const categories = [
+    { value: null, label: t('common.all') },
+    ...CATEGORIES.map((value) => ({ value, label: t(`shop.categories.${value}`) })),
+  ];
+  const empty = noMatches ?? {
+    icon: 'storefront-outline',
+    title: t('shop.emptyTitle'),
+    message: t('shop.emptyHint'),
+  };
+  const actions = (
+    <>
+      <IconButton
+        icon="cube-outline"
+        label={t('shop.orders.title')}
+        onPress={() => navigation.navigate('ShopOrders')}
+      />
+      <CartButton />
+    </>
+  );
+  const header = (
+    <>
+      <QueryOfflineBanner query={query} />
+      {field}
+      <ChipGroup
+        scroll
+        onPage
+        label={t('shop.category')}
+        options={categories}
+        value={category}
+        onChange={setCategory}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      tab
+      width="full"
+      title={t('common.tabs.shop')}
+      subtitle={t('shop.subtitle')}
+      actions={actions}
+    >
+      <MasonryGrid
+        data={query.items}
+        header={header}
+        renderItem={({ item }) => <ProductCard product={item} onOpen={() => open(item)} />}
+        onEndReached={query.loadMore}
+        refreshControl={<PullToRefresh query={query} />}
+        ListEmptyComponent={
+          query.data ? <EmptyState {...empty} /> : <QueryPlaceholder query={query} />
+        }
+        ListFooterComponent={<NextPageFooter query={query} />}
+      />
+    </Screen>
+  );
 }

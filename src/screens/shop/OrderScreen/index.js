@@ -1,0 +1,84 @@
+// One order, for its buyer or the operator: where it stands, where it goes and what is in it.
+import { useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button.js';
+import { AddressRow } from '../../../components/commerce/Address.js';
+import { TrackingRow } from '../../../components/commerce/Tracking.js';
+import { Section } from '../../../components/ListRow.js';
+import {
+  PullToRefresh,
+  QueryOfflineBanner,
+  QueryPlaceholder,
+} from '../../../components/QueryStates.js';
+import { Screen } from '../../../components/Screen.js';
+import { Text } from '../../../components/Text.js';
+import { LineRow } from '../components/LineRow.js';
+import { Total } from '../components/Total.js';
+import { orderQuery } from '../shopQueries.js';
+import { RefundNotices } from './components/RefundNotices.js';
+import { StatusCard } from './components/StatusCard.js';
+import { useOrderActions } from './useOrderActions.js';
+
+const POLL_MS = 3000;
+
+const awaitsAlipay = (order) =>
+  order.status === 'pending_payment' || order.refunds.some(({ status }) => status === 'pending');
+
+function LoadedOrder({ query, navigation, role = 'buyer', payAtOnce }) {
+  const { t } = useTranslation();
+  const order = query.data;
+  const { main, others, sheets } = useOrderActions(query, role, payAtOnce);
+  return (
+    <Screen
+      scroll
+      width="form"
+      title={t('shop.order.title', { number: order.number })}
+      footer={main && <Button variant="filled" {...main} />}
+      refreshControl={<PullToRefresh query={query} />}
+    >
+      <QueryOfflineBanner query={query} />
+      <RefundNotices order={order} />
+      <StatusCard order={order} readAt={query.dataUpdatedAt} withHint={role === 'buyer'} />
+      {order.address && (
+        <Section title={t('shop.order.delivery')}>
+          {order.tracking && <TrackingRow tracking={order.tracking} />}
+          <AddressRow address={order.address} />
+        </Section>
+      )}
+      <Section title={t('shop.checkout.goods')}>
+        {order.lines.map((line) => (
+          <LineRow
+            key={line.productId}
+            line={line}
+            onOpen={() => navigation.navigate('Product', { productId: line.productId })}
+          />
+        ))}
+        <Total lines={order.lines} />
+      </Section>
+      {order.paymentId && (
+        <Text selectable variant="note" tone="muted" align="center">
+          {t('shop.order.paymentId', { number: order.paymentId })}
+        </Text>
+      )}
+      {others.map((button) => (
+        <Button key={button.label} {...button} />
+      ))}
+      {sheets}
+    </Screen>
+  );
+}
+
+export function OrderScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { orderId, ...params } = route.params;
+  const query = useQuery({
+    ...orderQuery(orderId),
+    refetchInterval: ({ state }) => (state.data && awaitsAlipay(state.data) ? POLL_MS : false),
+  });
+  if (query.data) return <LoadedOrder query={query} navigation={navigation} {...params} />;
+  return (
+    <Screen title={t('shop.order.plainTitle')}>
+      <QueryPlaceholder query={query} />
+    </Screen>
+  );
+}
