@@ -9,6 +9,8 @@ import { Row } from './Row.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
+const INSET = 14;
+
 /** A label, and a hint or an error, around any control. */
 export function FieldFrame({ label, hint, error, style, children }) {
   const styles = useStyles();
@@ -36,7 +38,12 @@ function InputBox({ before, after, invalid, boxStyle, onFocus, onBlur, ...input 
         placeholderTextColor={theme.muted}
         keyboardAppearance={theme.isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={1.6}
-        style={[styles.input, input.multiline && styles.multiline]}
+        style={[
+          styles.input,
+          !before && styles.fromEdge,
+          !after && styles.toEdge,
+          input.multiline && styles.multiline,
+        ]}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);
@@ -117,7 +124,7 @@ const useStyles = makeStyles((theme) => ({
   frame: { gap: 6 },
   box: {
     minHeight: 48,
-    paddingHorizontal: space.md + 2,
+    paddingHorizontal: INSET,
     borderRadius: radius.field,
     borderWidth: 1,
     borderColor: theme.line,
@@ -136,6 +143,9 @@ const useStyles = makeStyles((theme) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  // The input reaches under the box's padding, so that a tap anywhere in the box lands on it.
+  fromEdge: { marginLeft: -INSET, paddingLeft: INSET },
+  toEdge: { marginRight: -INSET, paddingRight: INSET },
   multiline: { minHeight: 104, paddingVertical: space.md, textAlignVertical: 'top' },
   chosen: { flex: 1, fontSize: 16 },
 }));

@@ -4,16 +4,20 @@ import { TOUCH_SIZE, useTheme } from '../theme/index.js';
 
 export function Slider({ label, value, min, max, step = 1, onChange, onRelease, style, ...props }) {
   const theme = useTheme();
+  // The library takes a value of 0 for no value at all, so the range is moved to start at 1.
+  const offset = 1 - min;
   return (
     <NativeSlider
       aria-label={label}
       aria-valuenow={value}
-      value={value}
-      minimumValue={min}
-      maximumValue={max}
+      aria-valuemin={min}
+      aria-valuemax={max}
+      value={value + offset}
+      minimumValue={min + offset}
+      maximumValue={max + offset}
       step={step}
-      onValueChange={onChange}
-      onSlidingComplete={onRelease}
+      onValueChange={(moved) => onChange?.(moved - offset)}
+      onSlidingComplete={(moved) => onRelease?.(moved - offset)}
       tapToSeek
       minimumTrackTintColor={theme.primary}
       maximumTrackTintColor={theme.track}

@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { DialogHost } from '../components/overlays/DialogHost.js';
 import { ToastHost } from '../components/overlays/ToastHost.js';
+import { SessionHost } from '../components/SessionHost.js';
 import { SyncHost } from '../components/SyncHost.js';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen.js';
 import { useSettings } from '../stores/settingsStore.js';
@@ -45,6 +46,7 @@ export function RootNavigator() {
           />
         ))}
       </Stack.Navigator>
+      <SessionHost />
       <SyncHost />
       <ToastHost />
       <DialogHost />

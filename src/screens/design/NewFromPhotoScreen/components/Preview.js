@@ -21,6 +21,9 @@ import { describeError } from '../../../../services/describeError.js';
 import { makeStyles, radius, space, TOUCH_SIZE } from '../../../../theme/index.js';
 import { PictureView } from './PictureView.js';
 
+// With smaller beads than this, the holes would wash the colors out.
+const SMALLEST_RING = 10;
+
 function Facts({ result, error }) {
   const styles = useStyles();
   const format = useFormat();
@@ -48,9 +51,9 @@ function Facts({ result, error }) {
   );
 }
 
-const Beads = memo(function Beads({ result }) {
+const Beads = memo(function Beads({ result, view }) {
   const { t } = useTranslation();
-  return <BeadCanvas pattern={result} accessibilityLabel={t('convert.preview')} />;
+  return <BeadCanvas pattern={result} view={view} accessibilityLabel={t('convert.preview')} />;
 });
 
 function Picture({ result, room, onPickPoint }) {
@@ -72,9 +75,12 @@ function Picture({ result, room, onPickPoint }) {
     <>
       <GestureDetector gesture={tap}>
         <View collapsable={false} style={size}>
-          <Beads result={result} />
+          <Beads
+            result={result}
+            view={size.width / result.width < SMALLEST_RING ? 'ironed' : 'beads'}
+          />
           {isComparing && (
-            <View style={styles.original}>
+            <View accessible role="img" aria-label={t('convert.original')} style={styles.original}>
               <PictureView image={result.picture} part={sourceRect} size={size} />
             </View>
           )}
