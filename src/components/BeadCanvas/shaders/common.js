@@ -50,7 +50,7 @@ float detail() {
 float3 outlineOf(float3 color) {
   float likeness = 1 - smoothstep(0.08, 0.45, distance(color, boardColor));
   float3 away = float3(step(lightness(boardColor), 0.5));
-  return mix(color * 0.88, mix(color, away, 0.42), likeness);
+  return mix(color * 0.88, mix(color, away, 0.34), likeness);
 }
 
 float outlineWidth() {
