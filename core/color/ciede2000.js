@@ -5,7 +5,7 @@ const DEGREE = PI / 180;
 const [COS_30, COS_6, COS_63] = [30, 6, 63].map((angle) => cos(angle * DEGREE));
 const [SIN_30, SIN_6, SIN_63] = [30, 6, 63].map((angle) => sin(angle * DEGREE));
 // The formula's T peaks at 1.573.
-const MAX_HUE_WEIGHT = 1.58;
+export const MAX_HUE_WEIGHT = 1.58;
 
 /** Rises from 0 for a grey to 1 for a vivid color; the formula's G and Rc both follow from it. */
 export function vividness(chroma) {
@@ -29,8 +29,7 @@ function hueWeight(cos1, sin1) {
   );
 }
 
-/** The difference squared, or Infinity as soon as it is sure to be over `limit`. */
-export function squaredDifference(first, second, limit = Infinity) {
+export function squaredDifference(first, second) {
   const { l: l1, b: b1 } = first;
   const { l: l2, b: b2 } = second;
   const fromMiddle = (l1 + l2) / 2 - 50;
@@ -52,16 +51,10 @@ export function squaredDifference(first, second, limit = Infinity) {
   // The mean hue halves the angle between the two. Only near blue does it bring the rotation term.
   const meanA = a1 * c2 + a2 * c1;
   const meanB = b1 * c2 + b2 * c1;
-  const isNearBlue = meanB < 0 || meanB < -meanA;
-  if (!isNearBlue) {
-    const widest = 1 + 0.015 * MAX_HUE_WEIGHT * meanChroma;
-    if (withoutHue + hueGapSquared / (widest * widest) > limit) return Infinity;
-  }
-
   const length = sqrt(meanA * meanA + meanB * meanB) || 1;
   const hueScale = 1 + 0.015 * meanChroma * hueWeight(meanA / length, meanB / length);
   const unrotated = withoutHue + hueGapSquared / (hueScale * hueScale);
-  if (!isNearBlue) return unrotated;
+  if (meanB >= 0 && meanB >= -meanA) return unrotated;
 
   const fromBlue = (atan2(-meanB, -meanA) / DEGREE - 95) / 25;
   const rotation = -2 * vividness(meanChroma) * sin(60 * DEGREE * exp(-fromBlue * fromBlue));

@@ -1,8 +1,9 @@
 // What the matcher needs to prove, in whole numbers, that a bead is too far to be the nearest:
-//   difference² ≥ (Δl / lightnessScale)² + (Δa² + Δb²) / reach
-import { vividness } from './ciede2000.js';
+//   difference² ≥ (Δl / lightnessScale)² + (Δa² + Δb² + stretchGain × Δa² + hueGain × Δhue²) / reach
+// where Δhue² = Δa² + Δb² − Δchroma², which the formula's stretching of a can only increase.
+import { MAX_HUE_WEIGHT, vividness } from './ciede2000.js';
 
-const { abs, ceil, min, sin, PI } = Math;
+const { abs, ceil, floor, min, sin, sqrt, PI } = Math;
 
 export const LIGHTNESS_STEPS = 8;
 export const CHROMA_STEPS = 32;
@@ -12,23 +13,33 @@ export const ROUNDING_SLACK = 1.1;
 const MAX_CHROMA = 140;
 const COOL = 2 * MAX_CHROMA + 1;
 
-// The formula stretches chroma most when the other color is grey.
-const STRETCHED_CHROMA = [];
-for (let chroma = 0, most = 0; chroma < MAX_CHROMA; chroma++) {
-  most = Math.max(most, ceil((chroma + 1) * (1.5 - vividness(chroma / 2) / 2)));
-  STRETCHED_CHROMA.push(most);
-}
+const squaredStretch = (meanChroma) => (1.5 - vividness(meanChroma) / 2) ** 2;
+const table = (length, valueAt) => Array.from({ length }, (_, i) => valueAt(i));
 
-/** A color's half of an index into REACH. */
-export const reachKey = (lab) => STRETCHED_CHROMA[lab.chroma | 0] + (lab.b < 0 ? COOL : 0);
+// The formula stretches a color's a most when the other color is grey.
+const MOST_STRETCH = table(MAX_CHROMA, (chroma) => squaredStretch(chroma / 2));
 
-// Hue is never scaled down more than chroma is. The rotation term can cancel part of both, but
-// only when one of the two colors lies on the blue side.
-export const REACH = Array.from({ length: 3 * COOL }, (_, keys) => {
-  const meanChroma = (keys % COOL) / 2;
-  const uncancelled = 0.9999 - (keys >= COOL ? sin(PI / 3) * vividness(meanChroma) : 0);
-  return ceil((((1 + 0.045 * meanChroma) * CHROMA_STEPS) / LIGHTNESS_STEPS) ** 2 / uncancelled);
+/** A color's half of an index into REACH and HUE_GAIN. */
+export const reachKey = ({ a, b, chroma }) =>
+  (sqrt(a * a * MOST_STRETCH[chroma | 0] + b * b) | 0) + (b < 0 ? COOL + 1 : 1);
+
+const chromaScale = (keys) => 1 + (0.045 * (keys % COOL)) / 2;
+const hueScale = (keys) => 1 + (0.015 * MAX_HUE_WEIGHT * (keys % COOL)) / 2;
+
+// The rotation term can cancel part of a difference, but only if one color is on the blue side.
+export const REACH = table(3 * COOL, (keys) => {
+  const uncancelled = 0.9999 - (keys >= COOL ? sin(PI / 3) * vividness((keys % COOL) / 2) : 0);
+  return ceil(((chromaScale(keys) * CHROMA_STEPS) / LIGHTNESS_STEPS) ** 2 / uncancelled);
 });
+
+// Both gains are in sixteenths. The second is looked up by the sum of the two chromas.
+const sixteenthsOverOne = (factor) => floor(16 * (factor - 1));
+export const HUE_GAIN = table(3 * COOL, (keys) =>
+  sixteenthsOverOne((chromaScale(keys) / hueScale(keys)) ** 2),
+);
+export const STRETCH_GAIN = table(COOL, (sum) =>
+  sixteenthsOverOne(squaredStretch((sum + 1.1) / 2)),
+);
 
 /** The most that the formula scales down a step in lightness, within `distance` of lightness `l`. */
 export const lightnessScale = (l, distance) =>

@@ -3,20 +3,23 @@ import { squaredDifference } from './ciede2000.js';
 import { hexToLab, rgbToLab } from './lab.js';
 import {
   CHROMA_STEPS,
+  HUE_GAIN,
   LIGHTNESS_STEPS,
   lightnessScale,
   REACH,
   reachKey,
   ROUNDING_SLACK,
+  STRETCH_GAIN,
 } from './lowerBound.js';
 
 const { sqrt } = Math;
 // Keeps a and b positive, so that cutting off their fractions always rounds the same way.
 const CHROMA_OFFSET = 128;
+const SLOTS = 1 << 15;
 
 /**
  * `nearest(0xRRGGBB)`, which gives one of `colors` (anything with a `hex`; at least one). Of two
- * that are equally near it gives the earlier. Answers are remembered for the matcher's life.
+ * that are equally near it gives the earlier. Recent answers are remembered.
  */
 export function createMatcher(colors) {
   const beads = colors
@@ -26,10 +29,10 @@ export function createMatcher(colors) {
   const ls = labs.map(({ l }) => (l * LIGHTNESS_STEPS) | 0);
   const as = labs.map(({ a }) => ((a + CHROMA_OFFSET) * CHROMA_STEPS) | 0);
   const bs = labs.map(({ b }) => ((b + CHROMA_OFFSET) * CHROMA_STEPS) | 0);
+  const chromas = labs.map(({ chroma }) => (chroma * CHROMA_STEPS) | 0);
   const keys = labs.map(reachKey);
   const darkerThan = countBelowEachStep(ls);
   const lastStep = darkerThan.length - 1;
-  const reach = REACH;
 
   /** Starts from a guess, and measures only the beads that the lower bound cannot rule out. */
   function search(lab, guess) {
@@ -45,15 +48,23 @@ export function createMatcher(colors) {
     const l = (lab.l * LIGHTNESS_STEPS) | 0;
     const a = ((lab.a + CHROMA_OFFSET) * CHROMA_STEPS) | 0;
     const b = ((lab.b + CHROMA_OFFSET) * CHROMA_STEPS) | 0;
+    const chroma = (lab.chroma * CHROMA_STEPS) | 0;
     const key = reachKey(lab);
     const end = darkerThan[l + span < lastStep ? l + span + 1 : lastStep];
     for (let i = l > span ? darkerThan[l - span] : 0; i < end; i++) {
       const da = as[i] - a;
       const db = bs[i] - b;
       const dl = ls[i] - l;
-      const room = limit - ((dl * dl * lightnessWeight) >> 8);
-      if (da * da + db * db > room * reach[key + keys[i]] || i === guess) continue;
-      const squared = squaredDifference(lab, labs[i], least);
+      const pair = key + keys[i];
+      const room = (limit - ((dl * dl * lightnessWeight) >> 8)) * REACH[pair];
+      const plain = da * da + db * db;
+      if (plain > room || i === guess) continue;
+      const dc = chromas[i] - chroma;
+      // Less the most that rounding can have added.
+      const hue = plain - dc * dc - (plain >> 5) - 200;
+      const stretchGain = STRETCH_GAIN[(chromas[i] + chroma) >> 5];
+      if (plain + ((da * da) >> 4) * stretchGain + (hue >> 4) * HUE_GAIN[pair] > room) continue;
+      const squared = squaredDifference(lab, labs[i]);
       if (squared < least || (squared === least && beads[i].rank < beads[best].rank)) {
         best = i;
         least = squared;
@@ -64,21 +75,26 @@ export function createMatcher(colors) {
     return best;
   }
 
-  const answers = new Map();
-  // The last answer in each small box of the RGB cube is a good guess for the next color in it.
-  const guesses = new Int16Array(1 << 15).fill(-1);
+  // The last answer in a small box of the RGB cube, or else in its wider region, is a good guess.
+  const guesses = new Int16Array(SLOTS).fill(-1);
+  const regionGuesses = guesses.slice();
+  const asked = new Int32Array(SLOTS).fill(-1);
+  const answers = new Int16Array(SLOTS);
+  const sorted = beads.map(({ color }) => color);
   let last = 0;
 
   return function nearest(rgb) {
-    let color = answers.get(rgb);
-    if (color === undefined) {
+    const slot = (rgb ^ (rgb >> 5) ^ (rgb >> 12)) & (SLOTS - 1);
+    if (asked[slot] !== rgb) {
       const box = ((rgb >> 9) & 0x7c00) | ((rgb >> 6) & 0x3e0) | ((rgb >> 3) & 0x1f);
-      const guess = guesses[box];
-      last = guesses[box] = search(rgbToLab(rgb), guess < 0 ? last : guess);
-      color = beads[last].color;
-      answers.set(rgb, color);
+      const region = box & 0x739c;
+      let guess = guesses[box];
+      if (guess < 0) guess = regionGuesses[region];
+      if (guess < 0) guess = last;
+      last = answers[slot] = guesses[box] = regionGuesses[region] = search(rgbToLab(rgb), guess);
+      asked[slot] = rgb;
     }
-    return color;
+    return sorted[answers[slot]];
   };
 }
 

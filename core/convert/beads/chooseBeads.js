@@ -6,12 +6,16 @@ const UNSERVED = 2 ** 30;
 
 // What it costs to show a color `excess` worse than the palette could. The steep end keeps a small
 // red subject from being traded for one more shade of a large white ground.
-const penalty = (excess) => excess * (excess + 4) + (excess > 7 ? 4 * (excess - 7) ** 2 : 0);
+function penalty(excess) {
+  const over = excess - 8;
+  return excess * (excess + 20) + (over > 0 ? 6 * over * over + 120 * Math.min(over, 4) : 0);
+}
 
 /** At most `count` of the beads, the `kept` ones among them, for clusters of `{rgb, weight}`. */
 export function* chooseBeads(clusters, beads, { count, kept }) {
   const nearest = createMatcher(beads);
-  const ideals = clusters.map(({ rgb }) => nearest(rgb));
+  const ideals = [];
+  for (const { rgb } of clusters) if (ideals.push(nearest(rgb)) % 32 === 1) yield 0;
   const candidates = [...new Set([...kept, ...ideals])];
   if (candidates.length <= count) return candidates;
 

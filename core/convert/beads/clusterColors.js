@@ -1,10 +1,10 @@
 // Sums up a mosaic as a few hundred weighted colors, so that choosing beads costs the same at any size.
 import { channelGap, meanRgb, NO_COLOR } from '../raster.js';
 
-const MAX_CLUSTERS = 220;
+const MAX_CLUSTERS = 160;
 // A cell this unlike the cells on both sides of it is a detail, such as an eye, and counts for more.
 const ACCENT_GAP = 56;
-const ACCENT_WEIGHT = 3;
+const ACCENT_WEIGHT = 2;
 
 /** `{rgb, weight}` for each group of like cells. */
 export function* clusterColors({ width, colors }) {
@@ -50,7 +50,7 @@ function* mergeGroups(groups, coarseness) {
   const merged = new Map();
   const step = (value) => (value / coarseness + 64.5) | 0;
   for (let i = 0; i < groups.length; i++) {
-    if ((i & 2047) === 0) yield 1;
+    if ((i & 1023) === 0) yield 1;
     const { red, green, blue, weight } = groups[i];
     const lightness = step((0.3 * red + 0.6 * green + 0.1 * blue) / weight / 12);
     const redness = step(tintStep((red - green) / weight));

@@ -1,6 +1,8 @@
 // From a mosaic's colors to at most `maxColors` beads.
+import { createMatcher } from '../../color/index.js';
 import { getPalette } from '../../palettes/index.js';
 import { countColors } from '../../pattern/countColors.js';
+import { EMPTY } from '../../pattern/limits.js';
 import { Problem } from '../../Problem.js';
 import { allowedIndexes } from '../settings.js';
 import { between } from '../stages.js';
@@ -8,6 +10,9 @@ import { chooseBeads } from './chooseBeads.js';
 import { clusterColors } from './clusterColors.js';
 import { distinctBeads } from './distinctBeads.js';
 import { placeBeads, placeNearest } from './placeBeads.js';
+
+// Error that no mix of the chosen beads can repay would pile up and smear, so some of it is let go.
+const DITHER_LEAK = 0.88;
 
 /** The mosaic's cells. Beads stay in palette order throughout, so that ties always fall alike. */
 export function* matchBeads(mosaic, options) {
@@ -27,7 +32,7 @@ export function* matchBeads(mosaic, options) {
     return yield* between(0.4, 1, keepMostUsed(mosaic, beads, { count, kept: chosen, dither }));
   }
   const inOrder = beads.filter((bead) => chosen.includes(bead));
-  return yield* between(0.4, 1, placeBeads(mosaic, inOrder, dither));
+  return yield* between(0.4, 1, placeBeads(mosaic, inOrder, dither * DITHER_LEAK));
 }
 
 function usableBeads({ paletteId, allowed, leftOut, kept, maxColors }) {
@@ -46,5 +51,7 @@ function* keepMostUsed(mosaic, beads, { count, kept, dither }) {
   const ranked = [...new Set([...kept.map(({ index }) => index), ...used])];
   const staying = new Set(ranked.slice(0, count));
   const survivors = beads.filter(({ index }) => staying.has(index));
-  return yield* between(0.7, 1, placeBeads(mosaic, survivors, dither));
+  if (dither) return yield* between(0.7, 1, placeBeads(mosaic, survivors, dither));
+  const settled = cells.map((index) => (staying.has(index) ? index : EMPTY));
+  return yield* between(0.7, 1, placeNearest(mosaic, createMatcher(survivors), settled));
 }

@@ -7,6 +7,10 @@ import { trimMosaic } from '../trimMosaic.js';
 import { correctCells } from './gridCells.js';
 import { readCells } from './readCells.js';
 
+const SAMPLES = 160000;
+// With no grid there is no exact color to recover, and the width slider must stay quick.
+const ROUGH_SAMPLES = 40000;
+
 export function createPixelSampler() {
   const read = createStage(readCells);
   const cutOut = createBackgroundRemover();
@@ -32,7 +36,9 @@ export function createPixelSampler() {
       widthSetBy: found || correction ? 'grid' : widthSetBy,
       grid: { shiftX: 0, shiftY: 0, ...correction, columns, rows, found: found !== null },
     };
-    const whole = yield* between(0, 0.8, read(raster, { rect, width: columns, height: rows }));
+    const maxSamples = found ? SAMPLES : ROUGH_SAMPLES;
+    const reading = read(raster, { rect, width: columns, height: rows, maxSamples });
+    const whole = yield* between(0, 0.8, reading);
     if (!background) return { ...facts, mosaic: whole, rect };
     const mosaic = yield* between(0.8, 1, withoutBackground(whole, rect, background));
     return { ...facts, ...(background.trim ? trimMosaic({ mosaic, rect }) : { mosaic, rect }) };

@@ -3,15 +3,14 @@ import { channelGap, lumaOf, meanRgb, NO_COLOR, pixelToRgb } from '../raster.js'
 import { between } from '../stages.js';
 import { mergeShades } from './mergeShades.js';
 
-const MAX_SAMPLES = 160000;
 const MAX_SAMPLES_A_SIDE = 12;
 // The rim of a cell holds the ruling, the blur and most of the JPEG noise.
 const RIM = 0.21;
 const OUTLIER_GAP = 64;
 
 /** The mosaic of a `rect` (fractions allowed) that is `width` by `height` cells. */
-export function* readCells(raster, { rect, width, height }) {
-  const perSide = Math.min(MAX_SAMPLES_A_SIDE, Math.sqrt(MAX_SAMPLES / (width * height)) | 0);
+export function* readCells(raster, { rect, width, height, maxSamples }) {
+  const perSide = Math.min(MAX_SAMPLES_A_SIDE, Math.sqrt(maxSamples / (width * height)) | 0);
   const columns = samplePositions(rect.x, rect.width, width, raster.width, perSide);
   const rows = samplePositions(rect.y, rect.height, height, raster.height, perSide);
   const { pixels, width: stride } = raster;
