@@ -1,20 +1,10 @@
-// Colors in the order people look for them: greys first, then around the color wheel, light to dark.
+// A handful of colors that give the feel of a whole palette.
 import { hexToLab } from '../color/index.js';
 
-const GREY_CHROMA = 9;
-const HUE_BANDS = 10;
-
 function placeOf(color) {
-  const { l, a, b, chroma } = hexToLab(color.hex);
-  const turn = (Math.atan2(b, a) / (2 * Math.PI) + 1) % 1;
-  return { color, l, chroma, turn, band: chroma < GREY_CHROMA ? -1 : Math.floor(turn * HUE_BANDS) };
+  const { a, b, chroma } = hexToLab(color.hex);
+  return { color, chroma, turn: (Math.atan2(b, a) / (2 * Math.PI) + 1) % 1 };
 }
-
-export const sortByHue = (colors) =>
-  colors
-    .map(placeOf)
-    .sort((first, second) => first.band - second.band || second.l - first.l)
-    .map(({ color }) => color);
 
 /** A few vivid colors from around the wheel, to stand for all of them. */
 export function sampleColors(colors, count) {

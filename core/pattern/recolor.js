@@ -15,8 +15,10 @@ export function replaceColor(pattern, from, to) {
   return { ...pattern, cells };
 }
 
+export const differenceOf = (from, to) => colorDifference(hexToLab(from.hex), hexToLab(to.hex));
+
 export function rateMatch(from, to) {
-  const difference = colorDifference(hexToLab(from.hex), hexToLab(to.hex));
+  const difference = differenceOf(from, to);
   if (difference >= CLOSE_BELOW || from.finish !== to.finish) return 'different';
   return difference < SAME_BELOW ? 'same' : 'close';
 }

@@ -1,5 +1,6 @@
 // Changing which pegs a pattern covers: resize, trim and shift. The underlay stays with the beads.
 import { shiftUnderlay } from '../underlay/follow.js';
+import { countColors, totalBeads } from './countColors.js';
 
 /** The part of a box that lies on the board, or null. */
 export function clipToBoard(box, board) {
@@ -39,6 +40,11 @@ export const resizePattern = (pattern, { width, height, anchor }) =>
     width,
     height,
   });
+
+const countBeads = ({ cells }) => totalBeads(countColors(cells));
+
+export const countBeadsCutOff = (pattern, size) =>
+  countBeads(pattern) - countBeads(resizePattern(pattern, size));
 
 /** The smallest box around all beads, or null when there are none. */
 export function beadBounds({ width, height, cells }) {

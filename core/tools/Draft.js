@@ -1,15 +1,13 @@
 // The cells that a gesture is drawing on, and the pattern to go back to if it is cancelled.
-export const SYMMETRIES = ['none', 'leftRight', 'upDown', 'both'];
-
 export class Draft {
   /** `cells` starts out equal to the pattern's and is changed in place; the pattern never is. */
-  constructor(pattern, cells, symmetry) {
+  constructor(pattern, cells, mirrors) {
     this.pattern = pattern;
     this.cells = cells;
     this.width = pattern.width;
     this.height = pattern.height;
-    this.mirrorsX = symmetry === 'leftRight' || symmetry === 'both';
-    this.mirrorsY = symmetry === 'upDown' || symmetry === 'both';
+    this.mirrorsX = mirrors.leftRight;
+    this.mirrorsY = mirrors.upDown;
     this.touched = { from: cells.length, to: 0 };
   }
 

@@ -1,14 +1,13 @@
 // One use of a tool, from the finger landing until it lifts or is cancelled.
 import { Draft } from './Draft.js';
-import { TOOLS } from './index.js';
+import { mirrorsOf, TOOLS } from './index.js';
 
 export class Gesture {
   /** Draws into `cells`, a copy of the pattern's that is on show. */
   constructor(toolId, { pattern, cells, settings, origin }) {
     this.toolId = toolId;
     this.tool = TOOLS[toolId];
-    const symmetry = this.tool.options.includes('symmetry') ? settings.symmetry : 'none';
-    this.draft = new Draft(pattern, cells, symmetry);
+    this.draft = new Draft(pattern, cells, mirrorsOf(toolId, settings.symmetry));
     this.follow = this.tool.begin(this.draft, settings, origin);
     this.moveTo(origin);
   }

@@ -11,6 +11,7 @@ import { ellipse } from './ellipse.js';
 import { eraser } from './eraser.js';
 import { eyedropper } from './eyedropper.js';
 import { fill } from './fill.js';
+import { hand } from './hand.js';
 import { line } from './line.js';
 import { pencil } from './pencil.js';
 import { rectangle } from './rectangle.js';
@@ -20,8 +21,20 @@ import { trace } from './trace.js';
 
 const BASIC_TOOLS = { pencil, eraser, fill, eyedropper, line, rectangle, replace };
 
-export const TOOLS = { ...BASIC_TOOLS, ellipse, select, trace };
+export const TOOLS = { ...BASIC_TOOLS, ellipse, select, trace, hand };
 
 export const BASIC_TOOL_IDS = Object.keys(BASIC_TOOLS);
 
 export const NIB_SIZES = [1, 2, 3, 5, 8];
+
+const MIRRORS = {
+  none: { leftRight: false, upDown: false },
+  leftRight: { leftRight: true, upDown: false },
+  upDown: { leftRight: false, upDown: true },
+  both: { leftRight: true, upDown: true },
+};
+
+export const SYMMETRIES = Object.keys(MIRRORS);
+
+export const mirrorsOf = (toolId, symmetry) =>
+  MIRRORS[TOOLS[toolId].options.includes('symmetry') ? symmetry : 'none'];

@@ -3,9 +3,8 @@ import fc from 'fast-check';
 import { anyPattern, fromSketch, patternOf, toSketch } from '../../test/support/sketch.js';
 import { flipCells } from '../pattern/orient.js';
 import { beadBounds } from '../pattern/reframe.js';
-import { SYMMETRIES } from './Draft.js';
 import { Gesture } from './Gesture.js';
-import { NIB_SIZES, TOOLS } from './index.js';
+import { NIB_SIZES, SYMMETRIES, TOOLS } from './index.js';
 
 const DEFAULTS = { color: 1, size: 1, filled: false, symmetry: 'none' };
 const toPeg = ([x, y]) => ({ x, y });

@@ -7,8 +7,7 @@ import { changePalette, planSubstitutions } from '../../core/pattern/recolor.js'
 import { resizePattern, shiftPattern, trimPattern } from '../../core/pattern/reframe.js';
 import { removeStrays } from '../../core/pattern/removeStrays.js';
 import { copySelection, deleteSelection, turnSelection } from '../../core/pattern/selection.js';
-import { SYMMETRIES } from '../../core/tools/Draft.js';
-import { NIB_SIZES, TOOLS } from '../../core/tools/index.js';
+import { NIB_SIZES, SYMMETRIES, TOOLS } from '../../core/tools/index.js';
 
 export function stroke(session, [first, ...rest], beadFromUnderlay) {
   session.startStroke(first, beadFromUnderlay);

@@ -2,31 +2,57 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
-import { sortByHue } from '../../../core/palettes/hues.js';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { groupByHue } from '../../../core/palettes/hueFamilies.js';
 import { searchColors } from '../../../core/palettes/search.js';
+import { foldText } from '../../../core/text/foldText.js';
+import { space } from '../../theme/index.js';
 import { SearchField } from '../Field.js';
+import { SectionTitle } from '../ListRow.js';
 import { Sheet } from '../overlays/Sheet.js';
 import { Fill } from '../Row.js';
 import { EmptyState } from '../States.js';
 import { BeadButton } from './BeadButton.js';
 
-function ColorGrid({ colors, selected, onPick, noteFor = (color) => color.name, header }) {
+const itemsOf = ({ family, heading, colors }) => [
+  ...(heading && colors.length > 0 ? [{ key: family, heading }] : []),
+  ...colors.map((color) => ({ key: `${family}/${color.code}`, color })),
+];
+
+// Many brands have codes but no names, and none has them in every language, so a hue's name counts.
+function useItems(colors, recent, query) {
+  const { t } = useTranslation();
+  const groups = useMemo(() => groupByHue(colors), [colors]);
+  const headed = (group) => ({ ...group, heading: t(`editor.hues.${group.family}`) });
+  const words = foldText(query);
+  if (!words) return [{ family: 'recent', colors: recent }, ...groups].map(headed).flatMap(itemsOf);
+  const found = searchColors(colors, query);
+  const namedHues = groups
+    .map(headed)
+    .filter(({ heading }) => !/^[a-z]{1,2}$/.test(words) && foldText(heading).includes(words))
+    .map((hue) => ({ ...hue, colors: hue.colors.filter((color) => !found.includes(color)) }));
+  return [{ family: 'found', colors: found }, ...namedHues].flatMap(itemsOf);
+}
+
+function ColorGrid({ colors, recent, selected, onPick, noteFor = (color) => color.name }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const columns = Math.min(7, Math.floor(useWindowDimensions().width / 74));
-  const byHue = useMemo(() => sortByHue(colors), [colors]);
+  const narrowest = colors.some(noteFor) ? 74 : 60;
+  const columns = Math.floor(Math.min(540, useWindowDimensions().width) / narrowest);
+  const items = useItems(colors, recent, query);
   return (
     <>
       <SearchField placeholder={t('patterns.searchColors')} value={query} onChangeText={setQuery} />
       <Fill>
         <FlashList
-          data={searchColors(byHue, query)}
+          key={query}
+          data={items}
           numColumns={columns}
-          keyExtractor={(color) => color.code}
+          keyExtractor={(item) => item.key}
+          getItemType={(item) => (item.heading ? 'heading' : 'color')}
+          overrideItemLayout={(layout, item) => (layout.span = item.heading ? columns : 1)}
           keyboardShouldPersistTaps="handled"
           maintainVisibleContentPosition={{ disabled: true }}
-          ListHeaderComponent={query ? null : header}
           ListEmptyComponent={
             <EmptyState
               icon="search-outline"
@@ -34,31 +60,38 @@ function ColorGrid({ colors, selected, onPick, noteFor = (color) => color.name, 
               message={t('common.noMatchesHint')}
             />
           }
-          renderItem={({ item }) => (
-            <BeadButton
-              color={item}
-              note={noteFor(item)}
-              selected={selected.includes(item.index)}
-              onPress={() => onPick(item)}
-            />
-          )}
+          renderItem={({ item: { heading, color } }) =>
+            heading ? (
+              <SectionTitle style={styles.heading}>{heading}</SectionTitle>
+            ) : (
+              <BeadButton
+                color={color}
+                note={noteFor(color)}
+                selected={selected.includes(color.index)}
+                onPress={() => onPick(color)}
+              />
+            )
+          }
         />
       </Fill>
     </>
   );
 }
 
-/** `selected` lists color indexes. It stays open after `onPick(color)`; `header` scrolls above the grid. */
-export function ColorPickerSheet({ colors, selected = [], onPick, noteFor, header, ...sheet }) {
+/** `selected` lists color indexes, and `recent` colors come first. It stays open after `onPick(color)`. */
+export function ColorPickerSheet({
+  colors,
+  recent = [],
+  selected = [],
+  onPick,
+  noteFor,
+  ...sheet
+}) {
   return (
     <Sheet tall scroll={false} {...sheet}>
-      <ColorGrid
-        colors={colors}
-        selected={selected}
-        onPick={onPick}
-        noteFor={noteFor}
-        header={header}
-      />
+      <ColorGrid {...{ colors, recent, selected, onPick, noteFor }} />
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ heading: { paddingBottom: space.xs } });

@@ -1,0 +1,81 @@
+// The editor's bar: the pattern's name, size and save state, undo, redo and the menus.
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { canRedo, canUndo } from '../../../../../core/history/history.js';
+import { Banner } from '../../../../components/Banner.js';
+import { Header } from '../../../../components/Header.js';
+import { IconButton } from '../../../../components/IconButton.js';
+import { ActionSheet } from '../../../../components/overlays/ActionSheet.js';
+import { useSheet } from '../../../../hooks/useSheet.js';
+import { useEditor, useEditorState } from '../editorContext.js';
+import { useNextSteps } from '../useNextSteps.js';
+import { RepeatButton } from './RepeatButton.js';
+
+const ROOM_FOR_SIZE = 360;
+const FULL_BLEED = { borderRadius: 0 };
+
+function SizeAndSaveState() {
+  const { t } = useTranslation();
+  const size = useEditorState(({ pattern }) => `${pattern.width}×${pattern.height}`);
+  const saveState = t(`editor.saveStates.${useEditorState((state) => state.saveState)}`);
+  return useWindowDimensions().width < ROOM_FOR_SIZE ? saveState : `${size} · ${saveState}`;
+}
+
+function SaveFailure() {
+  const { t } = useTranslation();
+  const editor = useEditor();
+  if (!useEditorState((state) => state.saveState === 'failed')) return null;
+  return (
+    <Banner
+      tone="danger"
+      message={t('patterns.saveFailed')}
+      action={{ label: t('common.retry'), onPress: editor.save }}
+      style={FULL_BLEED}
+    />
+  );
+}
+
+function TravelButton({ isPossible, ...button }) {
+  const disabled = useEditorState(({ history }) => !isPossible(history));
+  return <RepeatButton disabled={disabled} {...button} />;
+}
+
+function NextStepsMenu() {
+  const { t } = useTranslation();
+  const sheet = useSheet();
+  return (
+    <>
+      <IconButton icon="share-outline" label={t('editor.makeAndShare')} onPress={sheet.open} />
+      <ActionSheet title={t('editor.makeAndShare')} actions={useNextSteps()} {...sheet.props} />
+    </>
+  );
+}
+
+export function EditorHeader({ title, children }) {
+  const { t } = useTranslation();
+  const editor = useEditor();
+  const actions = (
+    <>
+      <TravelButton
+        icon="arrow-undo-outline"
+        label={t('common.undo')}
+        isPossible={canUndo}
+        onStep={editor.undo}
+      />
+      <TravelButton
+        icon="arrow-redo-outline"
+        label={t('editor.redo')}
+        isPossible={canRedo}
+        onStep={editor.redo}
+      />
+      <NextStepsMenu />
+      {children}
+    </>
+  );
+  return (
+    <>
+      <Header title={title} subtitle={<SizeAndSaveState />} actions={actions} />
+      <SaveFailure />
+    </>
+  );
+}
