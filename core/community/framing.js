@@ -34,6 +34,22 @@ function beadBounds({ cells, width, height }) {
   return { left, top, width: right - left + 1, height: bottom - top + 1 };
 }
 
+function centered(pattern, piece, width, height) {
+  const cells = new Uint16Array(width * height);
+  const origin = ((height - piece.height) / 2) * width + (width - piece.width) / 2;
+  for (let row = 0; row < piece.height; row++) {
+    const start = (piece.top + row) * pattern.width + piece.left;
+    cells.set(pattern.cells.subarray(start, start + piece.width), origin + row * width);
+  }
+  return { paletteId: pattern.paletteId, width, height, cells };
+}
+
+/** A pattern that has beads, without the empty pegs around them. */
+export function cropToBeads(pattern) {
+  const piece = beadBounds(pattern);
+  return centered(pattern, piece, piece.width, piece.height);
+}
+
 // The same number of pegs goes on both sides, so that the piece stays centered.
 const padTo = (length, least) => length + 2 * Math.ceil((least - length) / 2 - 1e-9);
 
@@ -46,12 +62,5 @@ export function framePiece(pattern, aspect) {
   const shape = aspect ?? cardAspect(least);
   const width = padTo(piece.width, Math.max(least.width, least.height * shape));
   const height = padTo(piece.height, Math.max(least.height, least.width / shape));
-
-  const cells = new Uint16Array(width * height);
-  const origin = ((height - piece.height) / 2) * width + (width - piece.width) / 2;
-  for (let row = 0; row < piece.height; row++) {
-    const start = (piece.top + row) * pattern.width + piece.left;
-    cells.set(pattern.cells.subarray(start, start + piece.width), origin + row * width);
-  }
-  return { paletteId: pattern.paletteId, width, height, cells };
+  return centered(pattern, piece, width, height);
 }

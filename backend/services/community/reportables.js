@@ -12,6 +12,11 @@ export const REPORTABLES = {
             FROM comments c JOIN works w ON w.id = c.work_id WHERE NOT c.hidden AND NOT w.hidden`,
     hide: 'UPDATE comments SET hidden = true WHERE id = $1',
   },
+  request: {
+    shown: `SELECT id, client_id, title, description, media_id, NULL::uuid FROM requests
+            LEFT JOIN request_images ON request_id = id AND position = 1 WHERE NOT hidden`,
+    hide: 'UPDATE requests SET hidden = true WHERE id = $1',
+  },
   profile: {
     shown: `SELECT id, id, display_name, bio, avatar_id, NULL::uuid FROM users
             WHERE deleted_at IS NULL`,

@@ -1,0 +1,2 @@
+// The commissions' rows on the Admin screen.
+export const commissionsSections = [];

@@ -1,0 +1,2 @@
+// The shop's rows on the Admin screen.
+export const shopSections = [];
