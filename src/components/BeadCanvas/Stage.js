@@ -22,7 +22,7 @@ const Surface = memo(function Surface({ frame }) {
 
 export function Stage({ ref, layers, handlers, accessibilityLabel, ...options }) {
   const { t } = useTranslation();
-  const { pattern, mode, size, bottomInset, underlayDraft: draft } = options;
+  const { pattern, mode, size, bottomInset, underlayPicture, underlayDraft: draft } = options;
   const { underlay, width, height } = pattern;
   const { grid, marks, selection, hint } = layers;
   const viewer = useCamera(options);
@@ -41,6 +41,7 @@ export function Stage({ ref, layers, handlers, accessibilityLabel, ...options })
       selection: selection.get(),
       hint: hint.get(),
       aim: aim.get(),
+      picture: underlayPicture?.get(),
       underlay: draft?.get() ?? underlay,
     };
     return createPicture((canvas) => paintScene(canvas, scene));

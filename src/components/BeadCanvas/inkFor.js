@@ -16,7 +16,6 @@ export const inkFor = (theme) => ({
   line: faded(theme.text, 0.16),
   chartLine: faded(theme.text, 0.6),
   number: faded(theme.text, 0.75),
-  ruler: faded(theme.stage, 0.94),
   shadow: faded(theme.shadow, 0.025),
   boardRgb: rgb(theme.board),
   pegRgb: rgb(theme.peg),

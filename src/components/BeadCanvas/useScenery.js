@@ -8,7 +8,7 @@ import { getEffect } from './shaders/index.js';
 import { useLettering } from './useLettering.js';
 
 export function useScenery(options) {
-  const { pattern, size, view, mode, framed, rulers, boldEvery = 0, picture } = options;
+  const { pattern, size, view, mode, framed, rulers, boldEvery = 0 } = options;
   const { leftRight, upDown } = options.mirrorLines ?? {};
   const boardPegs = options.boardGuides ? getBoard(pattern.boardId).pegs : 0;
   const theme = useTheme();
@@ -29,9 +29,8 @@ export function useScenery(options) {
       guides,
       fonts,
       labels,
-      picture,
       adjusting,
     }),
-    [size, view, theme, framed, rulers, guides, fonts, labels, picture, adjusting],
+    [size, view, theme, framed, rulers, guides, fonts, labels, adjusting],
   );
 }

@@ -1,5 +1,6 @@
 // Draws the cells through a shader: one rectangle, whatever the size of the pattern.
 import { FilterMode, MipmapMode, Skia, TileMode } from '@shopify/react-native-skia';
+import { clamp } from '../../../../core/clamp.js';
 import { toPegs } from '../camera.js';
 import { overlap } from './pen.js';
 
@@ -8,12 +9,19 @@ function sampler(image, filter) {
   return image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, filter, MipmapMode.None);
 }
 
+/** Round beads shimmer when they are a few pixels wide, so they flatten to squares. */
+function detailAt(pegPoints, pegPixels) {
+  'worklet';
+  return clamp(Math.min(pegPoints - 2.5, pegPixels - 3.5) / 2.5, 0, 1);
+}
+
 /** `uniforms` and `samplers` are the effect's own, after those of shaders/common.js. */
 function shade(pen, scene, effect, uniforms, samplers) {
   'worklet';
   const { camera, grid, ink, area } = scene;
   const { scale } = camera;
-  const common = [grid.width, grid.height, scale, scale * scene.pixelRatio];
+  const pixels = scale * scene.pixelRatio;
+  const common = [grid.width, grid.height, scale, pixels, detailAt(scale, pixels)];
   const children = [
     sampler(grid.cells, FilterMode.Nearest),
     sampler(grid.colors, FilterMode.Nearest),

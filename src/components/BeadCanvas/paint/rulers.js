@@ -36,7 +36,7 @@ function paintRuler(pen, { camera, grid, area, aim, fonts, ink }, isTop) {
     pen.centeredText(String(number), x, y, fonts.ruler, color);
   };
 
-  if (edge === 0) pen.box(strip(0, area[length]), 0, ink.ruler);
+  if (edge === 0) pen.box(strip(0, area[length]), 0, ink.stage);
   const aimed = aim ? aim[along] + 1 : 0;
   for (const number of rulerNumbers(board[along], camera.scale, grid[length], area[length])) {
     const isCovered = aimed > 0 && Math.abs(number - aimed) * camera.scale < NUMBER_ROOM - 2;

@@ -7,6 +7,8 @@ uniform shader colors;
 uniform float2 patternSize;
 uniform float pegPoints;
 uniform float pegPixels;
+// 1 where beads are round, down to 0 where they are flat squares.
+uniform float detail;
 uniform float3 boardColor;
 uniform float3 pegColor;
 
@@ -41,11 +43,6 @@ float within(float edge) {
   return saturate(0.5 - edge * pegPixels);
 }
 
-// Round beads shimmer when they are a few pixels wide, so they flatten to squares: 1 round, 0 flat.
-float detail() {
-  return smoothstep(2.5, 5, pegPoints) * smoothstep(3.5, 6, pegPixels);
-}
-
 // A bead's outline is faint, unless the bead would otherwise vanish into the board.
 float3 outlineOf(float3 color) {
   float likeness = 1 - smoothstep(0.08, 0.45, distance(color, boardColor));
@@ -62,12 +59,17 @@ float4 over(float4 below, float3 color, float cover) {
 }
 
 float4 emptyPeg(float radius) {
-  return float4(pegColor, 1) * mix(0.3, within(radius - 0.1), detail());
+  return float4(pegColor, 1) * mix(0.3, within(radius - 0.1), detail);
+}
+
+// Shaded, for views in which a white bead has no ring to tell it from the board.
+float4 shadedPeg(float radius) {
+  return float4(pegColor, 1) * max(0.24, emptyPeg(radius + 0.03).a);
 }
 
 // A shape with its outline, from the distance to its edge.
 float4 outlined(float4 below, float3 color, float edge) {
   float3 shaded = mix(outlineOf(color), color, within(edge + outlineWidth()));
-  return over(below, mix(color, shaded, detail()), mix(1, within(edge), detail()));
+  return over(below, mix(color, shaded, detail), mix(1, within(edge), detail));
 }
 `;

@@ -28,20 +28,22 @@ const marks = `
 uniform shader markedCells;
 uniform float3 warningColor;
 
+float distanceIfMarked(float2 p, float2 middle) {
+  float2 onBoard = clamp(middle, float2(0.5), patternSize - 0.5);
+  return mix(9, distance(p, onBoard), markedCells.eval(onBoard).a);
+}
+
+// A ring reaches into the cells around it. From afar the rest is veiled too, or it would be missed.
 half4 main(float2 p) {
-  // Rings keep a size that can be seen from afar, so they reach into the cells around.
-  float size = clamp(4 / pegPoints, 0.62, 1.1);
-  float nearest = 9;
-  for (int y = -1; y <= 1; y++) {
-    for (int x = -1; x <= 1; x++) {
-      float2 middle = floor(p) + float2(x, y) + 0.5;
-      bool onBoard = all(greaterThan(middle, float2(0))) && all(lessThan(middle, patternSize));
-      if (onBoard && markedCells.eval(middle).a > 0.5) nearest = min(nearest, distance(p, middle));
-    }
-  }
-  float ring = abs(nearest - size) - clamp(1 / pegPoints, 0.06, 0.4);
-  float4 halo = float4(boardColor, 1) * within(ring - 0.06);
-  return half4(over(halo, warningColor, within(ring)));
+  float2 corner = floor(p + 0.5);
+  float2 slant = float2(0.5, -0.5);
+  float nearest = min(
+    min(distanceIfMarked(p, corner - 0.5), distanceIfMarked(p, corner + 0.5)),
+    min(distanceIfMarked(p, corner - slant), distanceIfMarked(p, corner + slant)));
+  float thickness = clamp(1 / pegPoints, 0.06, 0.25);
+  float ring = abs(nearest - 0.5 - thickness) - thickness;
+  float veil = max(within(ring - 0.05), 0.6 * (1 - detail) * step(1, nearest));
+  return half4(over(float4(boardColor, 1) * veil, warningColor, within(ring)));
 }`;
 
 export const LAYERS = { labels, marks };

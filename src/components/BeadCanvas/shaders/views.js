@@ -23,7 +23,7 @@ half4 main(float2 p) {
   float index = indexAt(p);
   float2 fromMiddle = fract(p) - 0.5;
   float radius = length(fromMiddle);
-  if (index == 0) return half4(emptyPeg(radius) * mix(1, 0.5, detail()));
+  if (index == 0) return half4(shadedPeg(radius));
 
   float2 side = step(0, fromMiddle) * 2 - 1;
   float2 neighbors = float2(indexAt(p + float2(side.x, 0)), indexAt(p + float2(0, side.y)));
@@ -31,20 +31,18 @@ half4 main(float2 p) {
   float edge = length(max(free - 0.12, 0)) - 0.38;
   float seam = 1 - within(length(max(abs(fromMiddle) - 0.25, 0)) - 0.26);
   float3 color = colorOf(index);
-  float dent = max(within(radius - 0.075) * 0.6, seam * 0.3) * detail();
-  return half4(outlined(float4(0), mix(color, outlineOf(color), dent), edge));
+  float dent = max(within(radius - 0.075) * 0.13, seam * 0.07) * detail;
+  return half4(outlined(shadedPeg(radius), color * (1 - dent), edge));
 }`;
 
-// An empty cell is shaded and dotted, so that it is not taken for a white bead.
 const chart = `
 half4 main(float2 p) {
   float index = indexAt(p);
   float2 fromMiddle = abs(fract(p) - 0.5);
-  float3 empty = mix(boardColor, pegColor, max(0.22, emptyPeg(length(fromMiddle) + 0.03).a));
-  float3 color = index == 0 ? empty : colorOf(index);
+  float3 color = index == 0 ? boardColor : colorOf(index);
+  float4 cell = index == 0 ? shadedPeg(length(fromMiddle)) : float4(color, 1);
   float line = 1 - within(max(fromMiddle.x, fromMiddle.y) - 0.5 + 0.4 / pegPoints);
-  float3 ink = float3(step(lightness(color), 0.3));
-  return half4(half3(mix(color, ink, line * 0.2 * detail())), 1);
+  return half4(over(cell, float3(step(lightness(color), 0.3)), line * 0.2 * detail));
 }`;
 
 // Beads of one color that follow each other along a row join into one bar.

@@ -21,6 +21,10 @@ export function useUnderlay({ pattern, onChange }) {
   // An undo can take the picture away in the middle of adjusting it.
   if (adjusting && !isShown) setAdjusting(false);
 
+  // Not a plain prop: React's development build walks props, and in a browser this one leads to
+  // all of Skia's memory.
+  const shownImage = useSharedValue(null);
+  useEffect(() => shownImage.set(image ?? null), [shownImage, image]);
   // What the canvas shows while a finger is still down, before it becomes a step.
   const draft = useSharedValue(null);
   useEffect(() => draft.set(null), [draft, underlay]);
@@ -54,7 +58,7 @@ export function useUnderlay({ pattern, onChange }) {
       return createBeadSampler(underlay, pixels, allowed);
     },
     canvasProps: {
-      picture: image,
+      underlayPicture: shownImage,
       underlayDraft: draft,
       onUnderlayChange: change,
       bottomInset: BAR_ROOM,
