@@ -47,7 +47,7 @@ export function PictureGallery({ urls, isPrivate, style }) {
         ))}
       </ScrollView>
       {urls.length > 1 && (
-        <Row gap={space.xs} style={styles.thumbnails}>
+        <Row gap={2} style={styles.thumbnails}>
           {urls.map((url, position) => (
             <Touchable
               key={url}
@@ -72,8 +72,15 @@ const useStyles = makeStyles((theme) => ({
     overflow: 'hidden',
     backgroundColor: theme.card,
   },
-  thumbnails: { position: 'absolute', bottom: space.sm, alignSelf: 'center' },
-  frame: { padding: 2, borderRadius: radius.small + 2, backgroundColor: theme.card },
+  thumbnails: {
+    position: 'absolute',
+    bottom: space.sm,
+    right: space.sm,
+    padding: 2,
+    borderRadius: radius.small + 4,
+    backgroundColor: theme.card,
+  },
+  frame: { padding: 2, borderRadius: radius.small + 2 },
   shown: { backgroundColor: theme.primary },
   thumbnail: { width: 40, height: 40, borderRadius: radius.small },
 }));

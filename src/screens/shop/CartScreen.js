@@ -76,7 +76,9 @@ export function CartScreen({ navigation }) {
 
   const footer = (
     <>
-      <Total lines={offers} />
+      <Section>
+        <Total lines={offers} />
+      </Section>
       <Button
         variant="filled"
         icon="bag-check-outline"

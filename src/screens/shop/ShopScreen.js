@@ -1,8 +1,7 @@
 // The Shop tab: search, the four categories and their products.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CATEGORIES } from '../../../core/shop/fields.js';
-import { ChipGroup } from '../../components/Chip.js';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../components/IconButton.js';
 import { MasonryGrid } from '../../components/MasonryGrid.js';
 import {
@@ -13,14 +12,18 @@ import {
 } from '../../components/QueryStates.js';
 import { Screen } from '../../components/Screen.js';
 import { EmptyState } from '../../components/States.js';
+import { useIsWide } from '../../hooks/useIsWide.js';
 import { queryClient } from '../../services/api/queryClient.js';
+import { GUTTER } from '../../theme/index.js';
 import { CartButton } from './components/CartButton.js';
+import { CategoryPicker } from './components/CategoryPicker.js';
 import { ProductCard } from './components/ProductCard.js';
 import { productQuery, productsQuery } from './shopQueries.js';
 import { useProductSearch } from './useProductSearch.js';
 
 export function ShopScreen({ navigation }) {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const [category, setCategory] = useState(null);
   const { query, field, noMatches } = useProductSearch(productsQuery, { category });
 
@@ -30,10 +33,6 @@ export function ShopScreen({ navigation }) {
     navigation.navigate('Product', { productId: product.id });
   }
 
-  const categories = [
-    { value: null, label: t('common.all') },
-    ...CATEGORIES.map((value) => ({ value, label: t(`shop.categories.${value}`) })),
-  ];
   const empty = noMatches ?? {
     icon: 'storefront-outline',
     title: t('shop.emptyTitle'),
@@ -52,15 +51,12 @@ export function ShopScreen({ navigation }) {
   const header = (
     <>
       <QueryOfflineBanner query={query} />
-      {field}
-      <ChipGroup
-        scroll
-        onPage
-        label={t('shop.category')}
-        options={categories}
-        value={category}
-        onChange={setCategory}
-      />
+      <View style={[styles.filters, isWide && styles.inOneLine]}>
+        <View style={isWide && styles.half}>{field}</View>
+        <View style={isWide && styles.half}>
+          <CategoryPicker value={category} onChange={setCategory} />
+        </View>
+      </View>
     </>
   );
 
@@ -86,3 +82,9 @@ export function ShopScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  filters: { gap: GUTTER },
+  inOneLine: { flexDirection: 'row', alignItems: 'flex-start' },
+  half: { flex: 1 },
+});

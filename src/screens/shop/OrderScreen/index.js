@@ -38,7 +38,12 @@ function LoadedOrder({ query, navigation, role = 'buyer', payAtOnce }) {
     >
       <QueryOfflineBanner query={query} />
       <RefundNotices order={order} />
-      <StatusCard order={order} readAt={query.dataUpdatedAt} withHint={role === 'buyer'} />
+      <StatusCard
+        order={order}
+        readAt={query.dataUpdatedAt}
+        withHint={role === 'buyer'}
+        buttons={others}
+      />
       {order.address && (
         <Section title={t('shop.order.delivery')}>
           {order.tracking && <TrackingRow tracking={order.tracking} />}
@@ -60,9 +65,7 @@ function LoadedOrder({ query, navigation, role = 'buyer', payAtOnce }) {
           {t('shop.order.paymentId', { number: order.paymentId })}
         </Text>
       )}
-      {others.map((button) => (
-        <Button key={button.label} {...button} />
-      ))}
+
       {sheets}
     </Screen>
   );

@@ -56,7 +56,13 @@ export function LineRow({ line, offer = line, changes = [], onOpen, controls }) 
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'flex-start', padding: space.md, gap: space.md },
+  line: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    padding: space.md,
+    paddingRight: space.lg,
+    gap: space.md,
+  },
   words: { gap: space.xs, alignSelf: 'center' },
   note: { alignSelf: 'flex-start', maxWidth: '100%' },
 });

@@ -18,12 +18,13 @@ import { GUTTER, space } from '../../../theme/index.js';
 import { STATUS_LOOKS } from '../orderLooks.js';
 import { ProductPicture } from './ProductPicture.js';
 
-const MAX_PICTURES = 4;
+const LINES_SHOWN = 2;
 
 function OrderCard({ order, onOpen }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { lines, number } = order;
+  const shown = lines.slice(0, LINES_SHOWN);
   const status = order.refundState === 'asked' ? 'refund_asked' : order.status;
   return (
     <Card onPress={onOpen}>
@@ -32,21 +33,19 @@ function OrderCard({ order, onOpen }) {
         <Badge label={t(`shop.status.${status}`)} {...STATUS_LOOKS[status]} />
       </Row>
       <Row>
-        {lines.slice(0, MAX_PICTURES).map(({ productId, image, title }) => (
-          <ProductPicture
-            key={productId}
-            url={image}
-            label={lines.length > 1 ? title : undefined}
-            size={56}
-          />
+        {shown.map(({ productId, image }) => (
+          <ProductPicture key={productId} url={image} size={56} />
         ))}
-        {lines.length === 1 && (
-          <Fill>
-            <Text variant="subtitle" numberOfLines={2}>
-              {lines[0].title}
+        <Fill>
+          {shown.map(({ productId, title }) => (
+            <Text key={productId} variant="subtitle" numberOfLines={LINES_SHOWN / shown.length}>
+              {title}
             </Text>
-          </Fill>
-        )}
+          ))}
+          {lines.length > shown.length && (
+            <Text variant="note" tone="muted">{`+${lines.length - shown.length}`}</Text>
+          )}
+        </Fill>
       </Row>
       <Row spread>
         <Text variant="note" tone="muted">

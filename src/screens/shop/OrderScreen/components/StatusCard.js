@@ -1,7 +1,8 @@
-// Where an order stands, what comes next, and the steps so far.
+// Where an order stands, what comes next, the steps so far and its lesser actions.
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AUTO_DELIVERY_DAYS, RESERVATION_MINUTES } from '../../../../../core/shop/orders.js';
+import { Button } from '../../../../components/Button.js';
 import { Card } from '../../../../components/Card.js';
 import { Timeline } from '../../../../components/commerce/Timeline.js';
 import { Icon } from '../../../../components/Icon.js';
@@ -25,7 +26,7 @@ function stepsOf(order, t) {
   return [...usual.filter((step) => step.time), end];
 }
 
-export function StatusCard({ order, readAt, withHint }) {
+export function StatusCard({ order, readAt, withHint, buttons }) {
   const theme = useTheme();
   const { t } = useTranslation();
   const { icon, tone } = STATUS_LOOKS[order.status];
@@ -54,12 +55,20 @@ export function StatusCard({ order, readAt, withHint }) {
         <Countdown seconds={order.secondsToPay} readAt={readAt} />
       )}
       <Timeline steps={stepsOf(order, t)} />
+      {buttons.length > 0 && (
+        <Row wrap>
+          {buttons.map((button) => (
+            <Button key={button.label} compact style={styles.button} {...button} />
+          ))}
+        </Row>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: space.lg },
+  button: { flexGrow: 1 },
   disc: {
     width: 48,
     height: 48,
