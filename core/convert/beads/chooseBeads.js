@@ -4,11 +4,14 @@ import { colorDifference, createMatcher, hexToLab, rgbToLab } from '../../color/
 const MAX_SWAP_ROUNDS = 6;
 const UNSERVED = 2 ** 30;
 
-// What it costs to show a color `excess` worse than the palette could. The steep end keeps a small
-// red subject from being traded for one more shade of a large white ground.
+// What it costs to show a color `excess` worse than the palette could. It steps up where a bead
+// begins to look wrong, and soars where it is another color altogether, so that a small red subject
+// is never traded for one more shade of a large white ground.
 function penalty(excess) {
-  const over = excess - 8;
-  return excess * (excess + 20) + (over > 0 ? 6 * over * over + 120 * Math.min(over, 4) : 0);
+  const dull = excess * (excess + 20);
+  if (excess < 8) return dull;
+  const wrong = dull + 2 * (excess - 8) ** 2 + 120 * Math.min(excess - 8, 4);
+  return excess < 22 ? wrong : wrong + 300 * Math.min(excess - 22, 20) ** 2;
 }
 
 /** At most `count` of the beads, the `kept` ones among them, for clusters of `{rgb, weight}`. */

@@ -2,9 +2,12 @@
 import { channelGap, meanRgb, NO_COLOR } from '../raster.js';
 
 const MAX_CLUSTERS = 160;
-// A cell this unlike the cells on both sides of it is a detail, such as an eye, and counts for more.
-const ACCENT_GAP = 56;
-const ACCENT_WEIGHT = 2;
+// A cell unlike those on both sides is a detail, and counts for more. One that is very unlike all
+// around it is an accent, such as an eye.
+const DETAIL_GAP = 56;
+const DETAIL_WEIGHT = 2;
+const ACCENT_GAP = 96;
+const ACCENT_WEIGHT = 10;
 
 /** `{rgb, weight}` for each group of like cells. */
 export function* clusterColors({ width, colors }) {
@@ -14,12 +17,15 @@ export function* clusterColors({ width, colors }) {
     const rgb = colors[i];
     if (rgb === NO_COLOR) continue;
     const x = i % width;
-    const isAccent =
-      x > 1 &&
-      x < width - 2 &&
-      channelGap(rgb, colors[i - 2]) > ACCENT_GAP &&
-      channelGap(rgb, colors[i + 2]) > ACCENT_GAP;
-    const weight = isAccent ? ACCENT_WEIGHT : 1;
+    const isInside = x > 1 && x < width - 2;
+    let weight = isInside && standsOut(colors, i, 2, DETAIL_GAP) ? DETAIL_WEIGHT : 1;
+    if (
+      weight > 1 &&
+      standsOut(colors, i, 2, ACCENT_GAP) &&
+      standsOut(colors, i, 2 * width, ACCENT_GAP)
+    ) {
+      weight = ACCENT_WEIGHT;
+    }
     const box = sumsAt(boxes, rgb & 0xf8f8f8);
     box.red += (rgb >> 16) * weight;
     box.green += ((rgb >> 8) & 255) * weight;
@@ -36,6 +42,10 @@ export function* clusterColors({ width, colors }) {
     weight,
   }));
 }
+
+const standsOut = (colors, i, step, gap) =>
+  channelGap(colors[i], colors[i - step] ?? colors[i]) > gap &&
+  channelGap(colors[i], colors[i + step] ?? colors[i]) > gap;
 
 function sumsAt(groups, key) {
   let sums = groups.get(key);

@@ -1,0 +1,72 @@
+// The pixel-art style: one bead for each pixel of the art, however it was enlarged.
+import { beadFor, beadsIn, convert, paint } from '../../../test/support/conversions.js';
+import { drawArt, drawSprite, FISH, FISH_INKS, scenery } from '../../../test/support/drawnArt.js';
+
+const SKY = '#B8E8C0';
+
+/** The result in the fish's letters, each bead named by the first place that it appears. */
+function spell({ width, cells }) {
+  const wanted = FISH.join('');
+  const letters = new Map([[0, '.']]);
+  const text = Array.from(cells, (index, i) => {
+    if (!letters.has(index)) {
+      letters.set(index, [...letters.values()].includes(wanted[i]) ? '?' : wanted[i]);
+    }
+    return letters.get(index);
+  }).join('');
+  return text.match(new RegExp(`.{${width}}`, 'g'));
+}
+
+test.each([
+  ['at its own size', { margin: 1 }],
+  ['doubled', { scale: 2, margin: 2 }],
+  ['2.5 times', { scale: 2.5, margin: 9 }],
+  ['on magenta', { scale: 4, margin: 4, ground: '#FF00FF' }],
+  ['at a fractional scale with margins', { scale: 7.37, margin: 31, ground: SKY }],
+  ['as a JPEG screenshot', { scale: 21.6, margin: 47, ground: SKY, quality: 75 }],
+  ['as a small, poor JPEG', { scale: 9, margin: 13, ground: SKY, quality: 55 }],
+  ['with black ruling', { scale: 10, ground: SKY, ruling: '#000000' }],
+  ['ruled, as a JPEG', { scale: 14.5, margin: 20, ground: SKY, ruling: '#888888', quality: 80 }],
+])('a sprite %s comes out cell for cell', async (_, options) => {
+  const result = convert(await drawSprite(FISH, FISH_INKS, options), { removeBackground: true });
+  expect(result).toMatchObject({ style: 'pixel', widthSetBy: 'grid', grid: { found: true } });
+  expect(spell(result)).toEqual(FISH);
+  const { scale = 1, margin = 0 } = options;
+  expect(Math.abs(result.sourceRect.x - margin)).toBeLessThan(1);
+  expect(Math.abs(result.sourceRect.width - 16 * scale)).toBeLessThan(1);
+});
+
+test('shades that share a nearest bead still get a bead each', async () => {
+  const inks = { ...FISH_INKS, b: '#00FF00', r: '#00F400' };
+  expect(beadFor(inks.b)).toBe(beadFor(inks.r));
+  const picture = await drawSprite(FISH, inks, { scale: 6 });
+  expect(spell(convert(picture))).toEqual(FISH);
+  expect(beadsIn(convert(picture, { maxColors: 3 }))).toHaveLength(3);
+});
+
+test('the grid can be corrected', async () => {
+  const picture = await drawSprite(FISH, FISH_INKS, { scale: 8 });
+  const found = convert(picture);
+  const doubled = convert(picture, { grid: { ...found.grid, columns: 32 } });
+  expect(doubled.grid).toMatchObject({ columns: 32, rows: 12 });
+  expect(doubled.cells.filter((_, i) => i % 2)).toEqual(found.cells);
+  expect(convert(picture, { grid: { ...found.grid, shiftX: 0.25 } }).sourceRect.x).toBeCloseTo(2);
+});
+
+test('a picture with no grid is read at the width asked for', async () => {
+  const result = convert(await drawArt(scenery()), { style: 'pixel', width: 30 });
+  expect(result).toMatchObject({ width: 30, widthSetBy: null, grid: { found: false } });
+});
+
+test.each([
+  ['two halves', (x) => x < 80],
+  ['a cross', (x, y) => Math.abs(x - 80) < 16 || Math.abs(y - 80) < 16],
+  ['chequers', (x, y) => ((x / 20) ^ (y / 20)) & 1],
+])('%s in red and white is not taken for pixel art', (_, isRed) => {
+  const picture = paint(160, 160, (x, y) =>
+    isRed(x, y) ? [220, 0, 0, 255] : [255, 255, 255, 255],
+  );
+  const result = convert(picture, { width: 40, maxColors: 2 });
+  expect(result.width).toBe(40);
+  expect(beadsIn(result)).toHaveLength(2);
+});
