@@ -13,12 +13,13 @@ export const codeLink = (code) => LINK_PREFIX + code;
 
 export const formatCode = (code) => `${code.slice(0, 4)}-${code.slice(4)}`;
 
-export const hasCodeLink = (text) => CODE_IN_LINK.test(text);
+/** What stands for the code in a link of ours, if the text holds one. */
+export const findCodeLink = (text) => CODE_IN_LINK.exec(text)?.[1];
 
 /** The code in its clean form, or a Problem that says what is wrong with it. */
 export function readShareCode(typed) {
   const text = typed.normalize('NFKC');
-  const code = (CODE_IN_LINK.exec(text)?.[1] ?? text).replace(SEPARATORS, '').toUpperCase();
+  const code = (findCodeLink(text) ?? text).replace(SEPARATORS, '').toUpperCase();
   const characters = [...code];
   if (characters.length !== CODE_LENGTH) {
     throw new Problem('share.codeLength', { length: CODE_LENGTH });

@@ -85,3 +85,9 @@ export function toChange(record) {
     underlay: sendableUnderlay(record),
   };
 }
+
+/** A signed-out pattern has no sync notes, and is always local. */
+export function syncStateOf(record) {
+  if (record.sync?.conflict) return 'conflict';
+  return !record.sync || isUnsent(record) ? 'local' : 'synced';
+}

@@ -26,6 +26,8 @@ export function takeRemote(record, remote) {
 /** The server has answered the push of `sent`. What was changed here since then stays unsent. */
 export function takeAnswer(record, sent, remote) {
   const { base, version, changedAt } = record.sync;
+  // A server restored from a backup may never have heard of the pattern; it is sent again, whole.
+  if (!remote.version) return withSync(record, { version: version ?? base });
   const stillUnsent = Object.entries(changedAt).filter(([name, at]) => at !== sent.changedAt[name]);
   const confirmed = withSync(record, {
     base: haveSameBeads(sent, remote) ? remote.version : base,

@@ -1,2 +1,5 @@
-// This area's stack screens, by route name.
-export const syncRoutes = {};
+// The screens of sync, by route name.
+import { ConflictScreen } from '../../screens/design/ConflictScreen/index.js';
+import { SyncScreen } from '../../screens/me/SyncScreen.js';
+
+export const syncRoutes = { Sync: SyncScreen, Conflict: ConflictScreen };
