@@ -4,6 +4,7 @@
 //   base       the server's version of the beads that these were drawn on
 //   version    set while the beads, or the deletion, are unsent
 //   changedAt  when each unsent detail was changed
+//   seen       the stamp of the server's copy that those details were changed on
 //   picture    { file, mediaId } once the underlay's picture is on the server
 //   conflict   the other device's pattern, until the user chooses
 // }
@@ -13,6 +14,7 @@ export const NEVER_SYNCED = {
   base: null,
   version: null,
   changedAt: {},
+  seen: 0,
   picture: null,
   conflict: null,
 };
@@ -81,6 +83,7 @@ export function toChange(record) {
     ...pattern,
     ...(sync.version && { version: sync.version, packedCells }),
     base: sync.base,
+    seen: sync.seen,
     changedAt: sendableDetails(record),
     underlay: sendableUnderlay(record),
   };

@@ -16,10 +16,15 @@ export function takeRemote(record, remote) {
   if (sync.version) return record;
   if (remote.deleted) return null;
 
-  const { version, ...pattern } = remote;
+  const { version, stamp, ...pattern } = remote;
+  const unsent = Object.keys(sync.changedAt);
   const { underlay, picture } = localUnderlay(remote.underlay, sync.picture);
-  const taken = { ...pattern, underlay, sync: { ...sync, base: version } };
-  for (const name of Object.keys(sync.changedAt)) taken[name] = record[name];
+  const taken = {
+    ...pattern,
+    underlay,
+    sync: { ...sync, base: version, seen: unsent.length ? sync.seen : stamp },
+  };
+  for (const name of unsent) taken[name] = record[name];
   return 'underlay' in sync.changedAt ? taken : withSync(taken, { picture });
 }
 

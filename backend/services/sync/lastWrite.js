@@ -1,11 +1,11 @@
 // Which of two writes to one field was the last, when devices' clocks cannot be trusted.
 
-/** The write to remember if the sender's change wins over `previous`, otherwise null. */
-export function winningWrite({ deviceId, since, sentAt, receivedAt }, changedAt, previous) {
+/** The write to remember if a change wins over `previous`, else null. Its maker had `seen` a stamp. */
+export function winningWrite({ deviceId, sentAt, receivedAt }, { changedAt, seen }, previous) {
   // A wrong clock still tells rightly how long ago the change was made.
   const at = receivedAt - Math.max(0, sentAt - changedAt);
   if (!previous) return { deviceId, changedAt, at };
-  const hadSeenPrevious = previous.stamp <= since;
+  const hadSeenPrevious = previous.stamp <= seen;
   // One device's own order is exact, while `at` is off by however long each request took.
   const isLater =
     previous.deviceId === deviceId ? changedAt > previous.changedAt : at > previous.at;

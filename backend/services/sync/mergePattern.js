@@ -22,7 +22,7 @@ const includes = (lineage, { run, step }) =>
 const extend = (lineage, version) =>
   [...lineage.filter(({ run }) => run !== version.run), version].slice(-RUNS_REMEMBERED);
 
-function mergeBeads(stored, { base, changedAt, ...pattern }) {
+function mergeBeads(stored, { base, seen, changedAt, ...pattern }) {
   const { body } = stored;
   const { version } = pattern;
   if (!version || includes(stored.lineage, version)) return stored;
@@ -39,7 +39,7 @@ function mergeBeads(stored, { base, changedAt, ...pattern }) {
 function mergeDetails(stored, change, sender) {
   let merged = stored;
   for (const [name, changedAt] of Object.entries(change.changedAt)) {
-    const write = winningWrite(sender, changedAt, stored.writes[name]);
+    const write = winningWrite(sender, { changedAt, seen: change.seen }, stored.writes[name]);
     if (!write) continue;
     const body = { ...merged.body, [name]: change[name] };
     merged = { ...merged, body, writes: { ...merged.writes, [name]: write } };
@@ -57,6 +57,6 @@ export function mergePattern(stored, change, sender, stamps) {
   const stamp = stamps.next();
   const writes = Object.entries(merged.writes).map(([name, write]) => [name, { stamp, ...write }]);
   const editedAt = Math.min(change.updatedAt ?? Infinity, sender.receivedAt);
-  const body = { ...merged.body, updatedAt: Math.max(editedAt, stored.body.updatedAt ?? 0) };
-  return { ...merged, stamp, body, writes: Object.fromEntries(writes) };
+  const body = { ...merged.body, stamp, updatedAt: Math.max(editedAt, stored.body.updatedAt ?? 0) };
+  return { ...merged, body, writes: Object.fromEntries(writes) };
 }

@@ -25,7 +25,7 @@ function writeRows({ db }, ownerId, rows) {
     [
       ownerId,
       rows.map(({ body }) => body.id),
-      rows.map(({ stamp }) => stamp),
+      rows.map(({ body }) => body.stamp),
       rows.map(pictureOf),
       ...['body', 'lineage', 'writes'].map(json),
     ],
@@ -64,7 +64,7 @@ export async function pushPatterns(ctx, sender, stamps, { patterns: changes = []
   await writeRows(
     ctx,
     ownerId,
-    [...rows.values()].filter(({ stamp }) => stamp),
+    [...rows.values()].filter(({ body }) => body.stamp > stamps.before),
   );
   return changes.map((change) => withoutKnownCells(rows.get(change.id).body, change));
 }

@@ -67,7 +67,11 @@ export async function pushStock(ctx, sender, stamps, { fields = [], entries = []
 
   const winners = new Map();
   for (const { changedAt, ...body } of fields.filter(isLive)) {
-    const write = winningWrite(sender, changedAt, stored.get(keyOf(body))?.write);
+    const write = winningWrite(
+      sender,
+      { changedAt, seen: sender.since },
+      stored.get(keyOf(body))?.write,
+    );
     if (write) winners.set(keyOf(body), { body, write: { ...write, stamp: stamps.next() } });
   }
   await writeFields(ctx, ownerId, [...winners.values()]);

@@ -16,6 +16,7 @@ const FACTS = {
   source: (value) => PATTERN_SOURCES.includes(value),
   createdAt: isTime,
   updatedAt: isTime,
+  seen: isTime,
 };
 const UNDERLAY = {
   mediaId: isUuid,

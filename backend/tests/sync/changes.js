@@ -27,7 +27,12 @@ export function deviceOf(server, user, skew = 0) {
   let step = 0;
   const now = () => server.clock.now().getTime() + skew;
   const nextVersion = () => ({ run: deviceId, step: ++step });
-  const unchanged = ({ version, ...pattern }) => ({ ...pattern, base: version, changedAt: {} });
+  const unchanged = ({ version, ...pattern }) => ({
+    ...pattern,
+    base: version,
+    seen: 0,
+    changedAt: {},
+  });
   const pull = async (since = 0) => (await user.get(`/sync?since=${since}`).expect(200)).body;
 
   return {
@@ -39,6 +44,7 @@ export function deviceOf(server, user, skew = 0) {
       boardId: 'square-29',
       underlay: null,
       source: 'draw',
+      seen: 0,
       createdAt: now(),
       updatedAt: now(),
       version: nextVersion(),

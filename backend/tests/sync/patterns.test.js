@@ -23,7 +23,8 @@ test('a pattern reaches the account’s other devices, and nobody else', async (
   const stranger = deviceOf(server, await server.makeUser());
   expect((await stranger.pull()).patterns).toEqual([]);
   await send(stranger, stranger.draw(fox, 9)).expect(200);
-  expect(await stored()).toEqual(fox);
+  const { seen, ...pattern } = fox;
+  expect(await stored()).toEqual({ ...pattern, stamp: expect.any(Number) });
 });
 
 test('a concurrent edit gets 409 with the other version, and nothing of that push is kept', async () => {
@@ -76,9 +77,9 @@ test('the later rename wins though it arrives first, from a clock two years behi
 
 test('a rename wins over one that its device had seen, even if its clock was reset since', async () => {
   await send(phone, phone.set(fox, 'title', 'Seen')).expect(200);
-  const { until } = await tablet.pull();
-  const renamed = { ...tablet.set(fox, 'title', 'After'), changedAt: { title: 1 } };
-  await tablet.push({ patterns: [renamed], since: until }).expect(200);
+  const { stamp: seen } = await stored();
+  const renamed = { ...tablet.set(fox, 'title', 'After'), changedAt: { title: 1 }, seen };
+  await send(tablet, renamed).expect(200);
   expect((await stored()).title).toBe('After');
 });
 
@@ -86,7 +87,13 @@ test('a deletion travels and erases, and neither a rename nor a repeat brings it
   await send(tablet, tablet.remove(fox)).expect(200);
   await send(phone, fox).expect(200);
   await send(phone, phone.set(fox, 'title', 'Vixen')).expect(200);
-  expect(Object.keys(await stored()).sort()).toEqual(['deleted', 'id', 'updatedAt', 'version']);
+  expect(Object.keys(await stored()).sort()).toEqual([
+    'deleted',
+    'id',
+    'stamp',
+    'updatedAt',
+    'version',
+  ]);
 });
 
 test.each(['before', 'after'])('drawing wins over a deletion that arrives %s it', async (when) => {
