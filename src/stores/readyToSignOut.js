@@ -1,4 +1,4 @@
-// The question before signing out, asked only if some work has not reached the server.
+// The question before signing out, which becomes a warning if some work has not reached the server.
 import i18next from 'i18next';
 import { describeWork } from '../services/sync/describeWork.js';
 import { confirm } from './dialogStore.js';
@@ -23,10 +23,10 @@ const tryLastSync = () =>
     syncNow().then(() => resolve(clearTimeout(timer)));
   });
 
-export async function readyToSignOut() {
+export async function readyToSignOut(usualQuestion) {
   if (describeUnsynced()) await tryLastSync();
   const work = describeUnsynced();
-  if (!work) return true;
+  if (!work) return confirm(usualQuestion);
   return confirm({
     title: i18next.t('sync.signOutTitle'),
     message: i18next.t('sync.signOutMessage', { work }),
