@@ -23,19 +23,19 @@ export function drawCode(pen, color, { x, y, width, height, size }) {
 
 function drawCell(pen, color, cell) {
   pen.rect(0, 0, cell, cell, color?.hex ?? INKS.emptyPeg);
-  if (color) drawCode(pen, color, { x: 0, y: 0, width: cell, height: cell, size: cell * 0.46 });
+  if (color) drawCode(pen, color, { x: 0, y: 0, width: cell, height: cell, size: cell * 0.42 });
   else pen.dot(cell / 2, cell / 2, cell * 0.08, INKS.peg);
 }
 
-function drawLines(pen, region, { x, y, cell }, { every, thickness, ink }) {
+function drawLines(pen, region, { x, y, cell }, { isAt, thickness, ink }) {
   const [width, height] = [region.width * cell + thickness, region.height * cell + thickness];
   const [left, top] = [x - thickness / 2, y - thickness / 2];
   for (let column = 0; column <= region.width; column++) {
-    if ((region.x + column) % every) continue;
+    if (!isAt(region.x + column, 'width')) continue;
     pen.rect(left + column * cell, top, thickness, height, ink);
   }
   for (let row = 0; row <= region.height; row++) {
-    if ((region.y + row) % every) continue;
+    if (!isAt(region.y + row, 'height')) continue;
     pen.rect(left, top + row * cell, width, thickness, ink);
   }
 }
@@ -68,10 +68,13 @@ export function drawChart(pen, pattern, region, place) {
   pen.grid({ x, y, cell, columns: region.width, cells: cellsIn(pattern, region) }, (own, index) =>
     drawCell(own, index === EMPTY ? null : colorAt(palette, index), cell),
   );
+  const { pegs } = boardGrid(pattern);
+  const isGuide = (peg, side) => peg % GUIDE_EVERY === 0 || peg === pattern[side];
+  const isSeam = (peg, side) => peg % pegs === 0 && peg > 0 && peg < pattern[side];
   const lines = [
-    { every: 1, thickness: hairline, ink: INKS.grid },
-    { every: GUIDE_EVERY, thickness: hairline * 2, ink: INKS.guide },
-    { every: boardGrid(pattern).pegs, thickness: hairline * 4, ink: INKS.seam },
+    { isAt: () => true, thickness: hairline, ink: INKS.grid },
+    { isAt: isGuide, thickness: hairline * 2, ink: INKS.guide },
+    { isAt: isSeam, thickness: hairline * 4, ink: INKS.seam },
   ];
   for (const kind of lines) drawLines(pen, region, place, kind);
   drawNumbers(pen, region, place);

@@ -6,22 +6,25 @@ import { INKS } from './inks.js';
 
 /** The least width of a column whose rows are `rowHeight` tall. */
 export const legendColumnWidth = (palette, rowHeight) =>
-  rowHeight * (palette.colors[0].name ? 9.5 : 4.5);
+  rowHeight * (palette.colors[0].name ? 9.5 : 4);
 
 function drawItem(pen, color, count, { x, y, width, rowHeight }) {
-  const swatch = { x, y: y + rowHeight * 0.1, width: rowHeight * 1.5, height: rowHeight * 0.8 };
+  const swatch = { x, y, width: rowHeight * 1.5, height: rowHeight * 0.84 };
   const edge = rowHeight / 32;
-  const size = rowHeight * 0.5;
-  pen.rect(x - edge, swatch.y - edge, swatch.width + 2 * edge, swatch.height + 2 * edge, INKS.grid);
-  pen.rect(x, swatch.y, swatch.width, swatch.height, color.hex);
-  drawCode(pen, color, { ...swatch, size: size * 0.9 });
+  const size = rowHeight * 0.48;
+  const padding = rowHeight * 0.25;
+  pen.rect(x, y - edge, width - padding, swatch.height + 2 * edge, INKS.emptyPeg);
+  pen.rect(x - edge, y - edge, swatch.width + 2 * edge, swatch.height + 2 * edge, INKS.grid);
+  pen.rect(x, y, swatch.width, swatch.height, color.hex);
+  drawCode(pen, color, { ...swatch, size });
 
-  const line = { y: y + rowHeight / 2, size };
-  const countEnd = x + rowHeight * 3.4;
-  pen.text(count, { ...line, x: countEnd, maxWidth: rowHeight * 1.7, align: 'right' });
+  const line = { y: y + swatch.height / 2, size };
+  const [start, end] = [x + swatch.width + padding, x + width - 2 * padding];
+  const countWidth = rowHeight * 1.8;
+  pen.text(count, { ...line, x: end, maxWidth: countWidth, align: 'right' });
   const label = cellCode(color) === color.code ? color.name : colorLabel(color);
-  const maxWidth = width - rowHeight * 4;
-  if (label) pen.text(label, { ...line, x: countEnd + rowHeight * 0.3, maxWidth, ink: INKS.muted });
+  const maxWidth = end - countWidth - start;
+  if (label) pen.text(label, { ...line, x: start, size: size * 0.9, maxWidth, ink: INKS.muted });
 }
 
 export function drawLegend(pen, legend, { palette, formats, x, y, width, rowHeight }) {

@@ -1,8 +1,8 @@
 // Draws sheets as pixels. Surfaces are on the CPU, where no texture limit can abort the app.
-import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
+import { Skia } from '@shopify/react-native-skia';
 import { INKS } from '../../../core/export/inks.js';
 import { placeText } from '../../../core/export/placeText.js';
-import { consume, drawImage } from '../pictures/drawImage.js';
+import { consume, drawImage, rgbaInfo } from '../pictures/drawImage.js';
 
 const paints = new Map();
 
@@ -83,11 +83,13 @@ export const sheetAsDataUri = (sheet, typesetter, scale) =>
 
 /** One line of text on white, a byte of grey for each pixel. */
 export function textAsPixels(typesetter, text, { width, height, ...place }) {
-  const info = { width, height, colorType: ColorType.Gray_8, alphaType: AlphaType.Opaque };
-  return withSurface(
+  const rgba = withSurface(
     width,
     height,
     (canvas) => typesetter.draw(canvas, text, { ...place, left: 0, paint: paintOf(place.ink) }),
-    (image) => image.readPixels(0, 0, info),
+    (image) => image.readPixels(0, 0, rgbaInfo(width, height)),
   );
+  const grey = new Uint8Array(width * height);
+  for (let pixel = 0; pixel < width * height; pixel++) grey[pixel] = rgba[pixel * 4 + 1];
+  return grey;
 }

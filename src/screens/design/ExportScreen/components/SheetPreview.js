@@ -39,9 +39,9 @@ export function SheetPreview({ job }) {
       <Fill style={[styles.sheet, total > 1 && styles.abovePager]}>
         {uri ? (
           <Image
-            source={{ uri }}
             accessible
             accessibilityLabel={t('export.preview')}
+            source={uri}
             contentFit="contain"
             cachePolicy="none"
             style={StyleSheet.absoluteFill}
