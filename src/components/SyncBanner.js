@@ -35,7 +35,7 @@ export function SyncBanner() {
     return (
       <Banner
         tone="warning"
-        icon="git-compare-outline"
+        icon="copy-outline"
         message={t('sync.conflictIn', { title: disputed.title })}
         action={{ label: t('sync.compare'), onPress }}
       />

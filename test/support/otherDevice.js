@@ -21,3 +21,13 @@ export async function pushPattern({ api }, pattern, over) {
 
 export const shareFrom = ({ api }, pattern) =>
   api.post('/share', { patternId: randomUUID(), snapshot: toSnapshot(pattern) });
+
+/** A 10×10 pattern with a bead of another color on each of these pegs. */
+export const smallPattern = (title, pegs) => ({
+  title,
+  width: 10,
+  height: 10,
+  paletteId: 'mard-221',
+  boardId: 'square-29',
+  cells: new Uint16Array(100).map((_, peg) => (pegs.includes(peg) ? 64 + peg : 0)),
+});

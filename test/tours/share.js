@@ -1,6 +1,6 @@
 // Making, listing and importing share codes, and importing from a link.
 import { samplePattern } from '../../dev/samples/patterns.js';
-import { patternCard, shownText, tap } from '../e2e/support/app.js';
+import { button, patternCard, shownText, tap } from '../e2e/support/app.js';
 import { makeUser, signIn } from '../support/accounts.js';
 import { pushPattern, shareFrom } from '../support/otherDevice.js';
 
@@ -34,11 +34,11 @@ export default async function tour({ page, t, open, shot }) {
   const { title } = await pushPattern(mei, samplePattern('strawberry'));
   await signIn(page, mei, { open });
   await patternCard(page, title).tap();
-  await tap(page, t('common.more'));
-  await tap(page, t('editor.shareCode'));
+  await tap(page, t('editor.makeAndShare'));
+  await button(page, t('editor.next.shareCode')).last().tap();
   await page.getByLabel(t('share.qrImage')).waitFor();
   await shot('code');
-  await shownText(page, t('share.myCodes')).tap();
+  await shownText(page, t('account.myCodes')).tap();
   await shownText(page, title).waitFor();
   await shot('my-codes');
   await shownText(page, title).tap();

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { countColors, totalBeads } from '../../../core/pattern/countColors.js';
 
-export function usePatternFacts({ width, height, cells }) {
+export function usePatternFacts({ width, height, cells }, separator = ' · ') {
   const { t } = useTranslation();
   const legend = useMemo(() => countColors(cells), [cells]);
   return [
@@ -12,5 +12,5 @@ export function usePatternFacts({ width, height, cells }) {
     t('common.colors', { count: legend.length }),
   ]
     .map((fact) => fact.replaceAll(' ', '\u00a0'))
-    .join(' · ');
+    .join(separator);
 }

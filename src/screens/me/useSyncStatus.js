@@ -40,12 +40,7 @@ export function useSyncStatus() {
   if (error)
     return status('alert-circle-outline', 'danger', t('sync.failed'), describeError(error));
   if (conflicts.length) {
-    return status(
-      'git-compare-outline',
-      'warning',
-      t('sync.needsChoice'),
-      t('sync.needsChoiceHint'),
-    );
+    return status('copy-outline', 'warning', t('sync.needsChoice'), t('sync.needsChoiceHint'));
   }
   if (waiting || (isSyncing && !at))
     return status('sync-outline', 'info', t('sync.states.syncing'), t('sync.syncingHint'));

@@ -5,7 +5,7 @@ import i18next from 'i18next';
 export function describeWork({ patterns, inventories, stockChanges }) {
   const [first = '', second] = [
     patterns && i18next.t('patterns.count', { count: patterns }),
-    inventories && i18next.t('sync.inventories', { count: inventories }),
+    inventories && i18next.t('inventory.list.count', { count: inventories }),
     stockChanges && i18next.t('sync.stockChanges', { count: stockChanges }),
   ].filter(Boolean);
   return second ? i18next.t('sync.both', { first, second }) : first;

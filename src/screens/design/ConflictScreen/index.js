@@ -1,5 +1,5 @@
 // A pattern that was changed on two devices: both pictures, and the choice of one or both.
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button.js';
@@ -8,6 +8,7 @@ import { Screen } from '../../../components/Screen.js';
 import { EmptyState } from '../../../components/States.js';
 import { SwitchRow } from '../../../components/SwitchRow.js';
 import { Text } from '../../../components/Text.js';
+import { hideToast } from '../../../stores/toastStore.js';
 import { GUTTER, space } from '../../../theme/index.js';
 import { VersionCard } from './components/VersionCard.js';
 import { useConflict } from './useConflict.js';
@@ -16,6 +17,8 @@ export function ConflictScreen({ route }) {
   const { t } = useTranslation();
   const { versions, keepMine, keepTheirs, keepBoth } = useConflict(route.params.patternId);
   const [isLit, setLit] = useState(false);
+  // The announcement that leads here has done its job.
+  useEffect(() => hideToast(), []);
 
   if (!versions) {
     return (

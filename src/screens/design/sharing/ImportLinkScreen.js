@@ -17,6 +17,7 @@ import { shareApi } from '../../../services/api/shareApi.js';
 import { describeError } from '../../../services/describeError.js';
 import { openPicture } from '../../../services/pictures/openPicture.js';
 import { PasteButton } from './components/PasteButton.js';
+import { PostToPattern } from './components/PostToPattern.js';
 
 async function fetchPicture(link) {
   const { type, base64, width, height } = await shareApi.importLink(link.url);
@@ -73,6 +74,7 @@ export function ImportLinkScreen({ navigation }) {
     >
       <OfflineBanner />
       <Card form>
+        <PostToPattern />
         <FieldFrame label={t('share.copyStep')}>
           <Text variant="subtitle" tone="muted">
             {t('share.copyStepHint')}

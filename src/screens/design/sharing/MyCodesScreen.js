@@ -74,7 +74,7 @@ export function MyCodesScreen() {
   const { t } = useTranslation();
   const user = useUser();
   return (
-    <Screen width="form" title={t('share.myCodes')}>
+    <Screen width="form" title={t('account.myCodes')}>
       {user ? (
         <CodeList />
       ) : (

@@ -61,7 +61,7 @@ function Sharing({ pattern, onMyCodes }) {
       </Card>
       {user && (
         <Section>
-          <ListRow icon="albums-outline" title={t('share.myCodes')} onPress={onMyCodes} />
+          <ListRow icon="albums-outline" title={t('account.myCodes')} onPress={onMyCodes} />
         </Section>
       )}
       <Text variant="note" tone="muted" align="center">

@@ -14,7 +14,7 @@ import { usePatternFacts } from '../../usePatternFacts.js';
 export function VersionCard({ name, pattern, litCells, isNewer, onKeep }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const facts = usePatternFacts(pattern);
+  const facts = usePatternFacts(pattern, '\n');
   return (
     <Card flush style={styles.card}>
       <View>
