@@ -1,5 +1,6 @@
 // The difference between two equally long grids, as bytes. It holds each changed cell's old value
 // XOR its new one, so the same bytes both undo and redo. docs/editor.md gives the layout.
+// Both functions also keep `counts`, the beads of each color, so that no step recounts the board.
 const LONG_NUMBER = 255;
 // Its own value, and its share of the span's two numbers.
 const MAX_BYTES_PER_CELL = 5;
@@ -17,33 +18,32 @@ function writeNumber(bytes, at, number) {
 }
 
 /** Looks only at the cells `from` up to `to`, where the caller knows that no others changed. */
-export function diffCells(before, after, { from = 0, to = after.length } = {}) {
+export function diffCells(before, after, counts, { from = 0, to = after.length } = {}) {
   const bytes = new Uint8Array((Math.max(0, to - from) + 2) * MAX_BYTES_PER_CELL);
   let size = 0;
-  let lastEnd = 0;
-  for (let start = from; start < to; start++) {
-    if (before[start] === after[start]) continue;
-    const first = before[start] ^ after[start];
-    let isUniform = true;
+  for (let start = from, lastEnd = 0; ; start = lastEnd) {
+    while (start < to && before[start] === after[start]) start++;
+    if (start >= to) return bytes.subarray(0, size);
+
+    const oldColor = before[start];
+    const newColor = after[start];
     let end = start + 1;
-    for (; end < to; end++) {
-      const change = before[end] ^ after[end];
-      if (change === first) continue;
-      if (change === 0) break;
-      isUniform = false;
-    }
+    while (before[end] === oldColor && after[end] === newColor) end++;
+    const isRun = end - start > 1;
+    if (!isRun) while (before[end] !== after[end]) end++;
+
     size = writeNumber(bytes, size, start - lastEnd);
-    size = writeNumber(bytes, size, (end - start) * 2 + (isUniform ? 1 : 0));
-    const lastWritten = isUniform ? start : end - 1;
-    for (let i = start; i <= lastWritten; i++) {
+    size = writeNumber(bytes, size, (end - start) * 2 + (isRun ? 1 : 0));
+    for (let i = start, stride = isRun ? end - start : 1; i < end; i += stride) {
       size = writeNumber(bytes, size, before[i] ^ after[i]);
+      counts[before[i]] -= stride;
+      counts[after[i]] += stride;
     }
-    start = lastEnd = end;
+    lastEnd = end;
   }
-  return bytes.subarray(0, size);
 }
 
-export function applyDiff(cells, bytes) {
+export function applyDiff(cells, bytes, counts) {
   let at = 0;
   const readNumber = () => {
     const first = bytes[at++];
@@ -53,10 +53,13 @@ export function applyDiff(cells, bytes) {
     i += readNumber();
     const header = readNumber();
     const end = i + (header >> 1);
-    if (header & 1) {
-      for (const change = readNumber(); i < end; i++) cells[i] ^= change;
-    } else {
-      for (; i < end; i++) cells[i] ^= readNumber();
+    for (const stride = header & 1 ? end - i : 1; i < end; i += stride) {
+      const oldColor = cells[i];
+      const newColor = oldColor ^ readNumber();
+      if (stride === 1) cells[i] = newColor;
+      else cells.fill(newColor, i, end);
+      counts[oldColor] -= stride;
+      counts[newColor] += stride;
     }
   }
 }

@@ -1,16 +1,14 @@
 // Ties a stored history to the exact pattern that it leads to. Steps applied to any other
 // pattern, such as a version that sync brought, would scramble it.
 
-// Two remainders by different primes, small enough for every product to stay exact.
-const PRIME_A = 2_147_483_647;
-const PRIME_B = 2_147_483_629;
+// The largest prime below 2³⁷, so that every product stays exact.
+const MODULUS = 137_438_953_447;
+const MULTIPLIER = 48_271;
 
 export function fingerprint({ width, height, paletteId, cells }) {
-  let a = 0;
-  let b = 0;
+  let hash = 0;
   for (let i = 0, length = cells.length; i < length; i++) {
-    a = (a * 48_271 + cells[i]) % PRIME_A;
-    b = (b * 69_621 + cells[i]) % PRIME_B;
+    hash = (hash * MULTIPLIER + cells[i]) % MODULUS;
   }
-  return [width, height, paletteId, a, b].join();
+  return [width, height, paletteId, hash].join();
 }

@@ -1,10 +1,14 @@
 // Packed steps, and the paged list that holds them.
 import fc from 'fast-check';
 import { anyPattern, patternOf } from '../../test/support/sketch.js';
+import { countColors } from '../pattern/countColors.js';
+import { countsOf, updateLegend } from '../pattern/liveLegend.js';
 import { fingerprint } from './fingerprint.js';
 import { addStep, EMPTY_HISTORY, filesInHistory, stepAt, trimHistory } from './history.js';
 import { packStep, redoStep, stepName, undoStep } from './steps.js';
 
+const stepBetween = (name, before, after) => packStep(name, before, after, countsOf([]));
+const countsIn = ({ cells }) => countsOf(countColors(cells));
 const withCells = (pattern, cellAt) => ({
   ...pattern,
   cells: pattern.cells.map((_, i) => cellAt(i)),
@@ -14,27 +18,33 @@ const stepOfSize = (name, characters) => `${name}:${'A'.repeat(characters)}:`;
 const stepsOf = (history) => Array.from({ length: history.length }, (_, i) => stepAt(history, i));
 
 describe('a step', () => {
-  test('leads from any pattern to any other, and back', () => {
+  test('leads from any pattern to any other and back, keeping count of the beads', () => {
     fc.assert(
       fc.property(anyPattern, anyPattern, (before, other) => {
         const after = { ...other, underlay: { file: 'a:b.png', opacity: 35 } };
-        const step = packStep('resize', before, after);
+        const counts = countsIn(before);
+        const expectCountsOf = ({ cells }) =>
+          expect(updateLegend([], counts)).toEqual(countColors(cells));
+        const step = packStep('resize', before, after, counts);
         expect(stepName(step)).toBe('resize');
-        expect(redoStep(before, step)).toEqual(after);
-        expect(undoStep(after, step)).toEqual(before);
+        expectCountsOf(after);
+        expect(undoStep(after, step, counts)).toEqual(before);
+        expectCountsOf(before);
+        expect(redoStep(before, step, counts)).toEqual(after);
+        expectCountsOf(after);
       }),
     );
   });
 
   test('is none when nothing changed', () => {
     const reordered = { ...patternOf(1, 1), underlay: { opacity: 50, file: 'a' } };
-    expect(packStep('underlay', withUnderlay('a'), reordered)).toBeNull();
+    expect(stepBetween('underlay', withUnderlay('a'), reordered)).toBeNull();
   });
 
   test('takes a few bytes for a whole-board fill', () => {
     const blank = patternOf(200, 200);
     const filled = withCells(blank, () => 7);
-    expect(packStep('fill', blank, filled).length).toBeLessThan(20);
+    expect(stepBetween('fill', blank, filled).length).toBeLessThan(20);
   });
 
   test.each([
@@ -44,9 +54,9 @@ describe('a step', () => {
   ])('stays far below 2 MB on the largest board when %s', (_name, cellAt) => {
     const blank = patternOf(200, 400);
     const after = withCells(blank, cellAt);
-    const step = packStep('trace', blank, after);
+    const step = stepBetween('trace', blank, after);
     expect(step.length).toBeLessThan(450_000);
-    expect(redoStep(blank, step).cells.join()).toBe(after.cells.join());
+    expect(redoStep(blank, step, countsIn(blank)).cells.join()).toBe(after.cells.join());
   });
 });
 
@@ -78,18 +88,18 @@ describe('the history', () => {
 
   test('names the pictures that its steps can bring back, and no others', () => {
     const [blank, a, b] = [patternOf(1, 1), withUnderlay('a.png'), withUnderlay('b.png')];
-    const steps = [packStep('underlay', blank, a), packStep('underlay', a, b)];
+    const steps = [stepBetween('underlay', blank, a), stepBetween('underlay', a, b)];
     const history = steps.reduce(addStep, EMPTY_HISTORY);
     expect(filesInHistory(history)).toEqual(['a.png', 'b.png']);
-    const branched = addStep({ ...history, position: 1 }, packStep('underlay', a, blank));
+    const branched = addStep({ ...history, position: 1 }, stepBetween('underlay', a, blank));
     expect(filesInHistory(branched)).toEqual(['a.png']);
   });
 
   test('once trimmed, needs no picture but the one in use', () => {
     const [a, b, c] = ['a.png', 'b.png', 'c.png'].map(withUnderlay);
     const faded = { ...b, underlay: { ...b.underlay, opacity: 10 } };
-    const kept = [stepOfSize('fill', 8), packStep('underlay', b, faded), stepOfSize('line', 8)];
-    const steps = [packStep('underlay', a, b), ...kept, packStep('underlay', faded, c)];
+    const kept = [stepOfSize('fill', 8), stepBetween('underlay', b, faded), stepOfSize('line', 8)];
+    const steps = [stepBetween('underlay', a, b), ...kept, stepBetween('underlay', faded, c)];
     const history = [stepOfSize('pencil', 8), ...steps].reduce(addStep, EMPTY_HISTORY);
     const trimmed = trimHistory({ ...history, position: 4 }, 'b.png');
     expect([stepsOf(trimmed), trimmed.position]).toEqual([kept, 2]);

@@ -23,14 +23,14 @@ function copyToLength(cells, length) {
 const withLength = (cells, length) =>
   cells.length === length ? cells : copyToLength(cells, length);
 
-/** The step from one pattern to another, or null when they are the same. */
-export function packStep(name, before, after, changedRange) {
+/**
+ * The step from one pattern to another, or null when they are the same. Like undoing and redoing,
+ * it brings `counts` up to date.
+ */
+export function packStep(name, before, after, counts, changedRange) {
   const length = Math.max(before.cells.length, after.cells.length);
-  const diff = diffCells(
-    withLength(before.cells, length),
-    withLength(after.cells, length),
-    changedRange,
-  );
+  const [old, changed] = [before, after].map(({ cells }) => withLength(cells, length));
+  const diff = diffCells(old, changed, counts, changedRange);
   const fields = changedFields(before, after).map((field) => [field, before[field], after[field]]);
   if (!diff.length && !fields.length) return null;
   return [name, base64.fromByteArray(diff), fields.length ? JSON.stringify(fields) : ''].join(':');
@@ -42,20 +42,20 @@ function unpackStep(step) {
   return { name, diff, fields: fields ? JSON.parse(fields) : [] };
 }
 
-function crossStep(pattern, step, isForward) {
+function crossStep(pattern, step, counts, isForward) {
   const { diff, fields } = unpackStep(step);
   const next = { ...pattern };
   for (const [field, before, after] of fields) next[field] = isForward ? after : before;
   const length = next.width * next.height;
   const cells = copyToLength(pattern.cells, Math.max(length, pattern.cells.length));
-  applyDiff(cells, base64.toByteArray(diff));
+  applyDiff(cells, base64.toByteArray(diff), counts);
   next.cells = withLength(cells, length);
   return next;
 }
 
-export const undoStep = (pattern, step) => crossStep(pattern, step, false);
+export const undoStep = (pattern, step, counts) => crossStep(pattern, step, counts, false);
 
-export const redoStep = (pattern, step) => crossStep(pattern, step, true);
+export const redoStep = (pattern, step, counts) => crossStep(pattern, step, counts, true);
 
 export const stepName = (step) => unpackStep(step).name;
 

@@ -150,6 +150,19 @@ describe('the session', () => {
     expect([onShow(session), stateOf(session).history.length]).toEqual(['222.', 1]);
   });
 
+  test('the legend keeps its order as the counts change', async () => {
+    const session = await openNew(fromSketch('322..'));
+    session.chooseColor(3);
+    stroke(
+      session,
+      [2, 3].map((x) => ({ x, y: 0 })),
+    );
+    session.chooseColor(1);
+    tap(session, 4);
+    const entries = stateOf(session).legend.map(({ index, count }) => `${index}×${count}`);
+    expect(entries).toEqual(['2×1', '3×3', '1×1']);
+  });
+
   test('the eyedropper hands back to the last drawing tool', async () => {
     const session = await openNew(fromSketch('2...'));
     ['fill', 'eraser', 'eyedropper'].forEach(session.chooseTool);
@@ -159,15 +172,25 @@ describe('the session', () => {
 });
 
 describe('autosave', () => {
-  test('runs 5 s after the first edit, and leaves out a stroke under way', async () => {
+  test('runs 5 s after the first edit, however many follow', async () => {
     const session = await openNew();
     tap(session, 0);
     await jest.advanceTimersByTimeAsync(4900);
     tap(session, 1);
-    session.startStroke({ x: 2, y: 0 });
     expect([stored(session), stateOf(session).saveState]).toEqual(['.... ....', 'saving']);
     await jest.advanceTimersByTimeAsync(100);
     expect([stored(session), stateOf(session).saveState]).toEqual(['11.. ....', 'saved']);
+  });
+
+  test('that falls due during a stroke runs as the finger lifts', async () => {
+    const session = await openNew();
+    tap(session, 0);
+    session.startStroke({ x: 2, y: 0 });
+    await jest.advanceTimersByTimeAsync(6000);
+    session.endStroke();
+    session.startStroke({ x: 3, y: 1 });
+    await jest.advanceTimersByTimeAsync(1);
+    expect(stored(session)).toBe('1.1. ....');
   });
 
   test('does not date a pattern that ends as it began', async () => {

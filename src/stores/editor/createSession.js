@@ -9,20 +9,12 @@ import {
   undoStep,
 } from '../../../core/history/steps.js';
 import { countColors } from '../../../core/pattern/countColors.js';
+import { countsOf, updateLegend } from '../../../core/pattern/liveLegend.js';
 import { colorAfterChange, startingColor } from '../../../core/tools/drawingColor.js';
 import { Gesture } from '../../../core/tools/Gesture.js';
 import { TOOLS } from '../../../core/tools/index.js';
 
 const liveCopy = (pattern) => ({ ...pattern, cells: pattern.cells.slice() });
-
-// Colors keep their places as the counts change, so that none moves away from under a thumb.
-function recount(pattern, previous) {
-  const legend = countColors(pattern.cells);
-  if (pattern.paletteId !== previous.pattern.paletteId) return legend;
-  const places = new Map(previous.legend.map(({ index }, place) => [index, place]));
-  const placeOf = ({ index }) => places.get(index) ?? places.size;
-  return legend.sort((first, second) => placeOf(first) - placeOf(second));
-}
 
 function startingState(pattern, history) {
   const legend = countColors(pattern.cells);
@@ -58,15 +50,16 @@ export function createSession(firstPattern, firstHistory) {
     for (const listener of listeners) listener({ pattern: shown, selection, ...gesture?.outcome });
   }
 
-  function show(pattern, changes) {
+  function show(pattern, counts, changes) {
     const state = getState();
     const keepsFrame = changedFields(state.shown, pattern).length === 0;
+    const keepsPalette = state.pattern.paletteId === pattern.paletteId;
     if (keepsFrame) state.shown.cells.set(pattern.cells);
     gesture = null;
     setState({
       pattern,
       shown: keepsFrame ? state.shown : liveCopy(pattern),
-      legend: recount(pattern, state),
+      legend: updateLegend(keepsPalette ? state.legend : [], counts),
       color: colorAfterChange(state.color, state.pattern, pattern),
       selection: null,
       ...changes,
@@ -75,9 +68,10 @@ export function createSession(firstPattern, firstHistory) {
   }
 
   function commit(name, next, selection, changedRange) {
-    const { pattern, history } = getState();
-    const step = packStep(name, pattern, next, changedRange);
-    if (step) show(next, { history: addStep(history, step), selection });
+    const { pattern, history, legend } = getState();
+    const counts = countsOf(legend);
+    const step = packStep(name, pattern, next, counts, changedRange);
+    if (step) show(next, counts, { history: addStep(history, step), selection });
     else showSelection(selection);
     return Boolean(step);
   }
@@ -90,12 +84,13 @@ export function createSession(firstPattern, firstHistory) {
   }
 
   function travel(direction) {
-    const { pattern, history } = getState();
+    const { pattern, history, legend } = getState();
+    const counts = countsOf(legend);
     const isUndo = direction === 'undo';
     if (!(isUndo ? canUndo : canRedo)(history)) return false;
     const position = history.position + (isUndo ? -1 : 1);
     const step = stepAt(history, Math.min(position, history.position));
-    show((isUndo ? undoStep : redoStep)(pattern, step), {
+    show((isUndo ? undoStep : redoStep)(pattern, step, counts), counts, {
       history: { ...history, position },
       lastTravel: { direction, name: stepName(step) },
     });
@@ -170,6 +165,6 @@ export function createSession(firstPattern, firstHistory) {
       commit(name, pattern, selection);
     },
 
-    reload: (pattern, history) => show(pattern, { history }),
+    reload: (pattern, history) => show(pattern, countsOf(countColors(pattern.cells)), { history }),
   };
 }

@@ -57,8 +57,18 @@ export function startAutosave(session, record, historyRecords) {
 
   const save = () => inTurn(write);
 
+  // Packing a large board takes a frame or two, which would show in the middle of a stroke.
+  function saveBetweenStrokes() {
+    if (!session.isDrawing()) return save();
+    const stopWaiting = session.subscribeToDrawing(() => {
+      if (session.isDrawing()) return;
+      stopWaiting();
+      timer = setTimeout(save);
+    });
+  }
+
   function saveSoon() {
-    if (!isStopped) timer ??= setTimeout(save, AUTOSAVE_MS);
+    if (!isStopped) timer ??= setTimeout(saveBetweenStrokes, AUTOSAVE_MS);
   }
 
   function followSession(state, previous) {

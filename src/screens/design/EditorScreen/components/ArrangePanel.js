@@ -43,13 +43,13 @@ export function ArrangePanel({ onDone }) {
     <View style={styles.panel}>
       <Row>
         <Text role="heading" variant="strong" style={styles.label}>
-          {t('editor.arrange')}
+          {t('editor.wholePattern')}
         </Text>
         <Button compact variant="filled" label={t('common.done')} onPress={onDone} />
       </Row>
       <Row>
         <Text variant="subtitle" tone="muted" style={styles.label}>
-          {t('editor.flipAndTurn')}
+          {t('editor.arrange')}
         </Text>
         {ORIENTATIONS.map(([name, icon, change]) => (
           <IconButton

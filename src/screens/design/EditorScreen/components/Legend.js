@@ -22,6 +22,7 @@ export function Legend() {
   const editor = useEditor();
   const palette = useEditorPalette();
   const chosen = useEditorState((state) => state.color);
+  const isBlank = useEditorState((state) => state.legend.length === 0);
   const paletteSheet = useSheet();
   const [menu, setMenu] = useState(null);
   const openMenu = useCallback((color) => setMenu({ color, visible: true }), []);
@@ -39,6 +40,16 @@ export function Legend() {
       )}
       <LegendBeads onMenu={openMenu} />
       {!isWide && <IconButton variant="soft" style={styles.add} {...allColors} />}
+      {isBlank && (
+        <Text
+          variant="note"
+          tone="muted"
+          numberOfLines={4}
+          style={isWide ? styles.hintBeside : styles.hintBelow}
+        >
+          {t('editor.firstHint')}
+        </Text>
+      )}
       <PaletteSheet
         title={t('editor.allColors')}
         palette={palette}
@@ -56,5 +67,7 @@ const useStyles = makeStyles((theme) => ({
   beside: { flex: 1, marginTop: space.xs, borderTopWidth: 1, borderColor: theme.line },
   heading: { paddingHorizontal: GUTTER, paddingVertical: space.sm },
   facts: { flex: 1 },
+  hintBelow: { flex: 1, paddingTop: space.xs, paddingRight: GUTTER },
+  hintBeside: { padding: GUTTER },
   add: { marginTop: 6, marginLeft: 2, marginRight: 10 },
 }));

@@ -1,19 +1,26 @@
 // The colors in use with their counts. A tap draws with one; a second tap or a hold opens its menu.
 import { memo, useCallback, useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
 import { colorAt, colorLabel } from '../../../../../core/palettes/index.js';
 import { BeadButton } from '../../../../components/beads/BeadButton.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
 import { useIsWide } from '../../../../hooks/useIsWide.js';
 import { useEditor, useEditorPalette, useEditorState } from '../editorContext.js';
 
-const BEAD_WIDTH = 55;
+const NARROWEST_BEAD = 54;
 const SIDE_COLUMNS = 6;
+const EDGE = 5;
+const ADD_BUTTON_ROOM = 56;
 
-const placeInRow = (_, index) => ({ index, length: BEAD_WIDTH, offset: index * BEAD_WIDTH });
+/** In the strip, half a bead shows at the end, to say that there are more. */
+function useBeadWidth() {
+  const room = useWindowDimensions().width - EDGE - ADD_BUTTON_ROOM;
+  const beadsInView = Math.floor(room / NARROWEST_BEAD - 0.5) + 0.5;
+  return useIsWide() ? NARROWEST_BEAD + 1 : Math.round(room / beadsInView);
+}
 
-const LegendBead = memo(function LegendBead({ color, count, selected, onMenu }) {
+const LegendBead = memo(function LegendBead({ color, count, selected, width, onMenu }) {
   const { t } = useTranslation();
   const format = useFormat();
   const editor = useEditor();
@@ -29,7 +36,7 @@ const LegendBead = memo(function LegendBead({ color, count, selected, onMenu }) 
       accessibilityHint={offersMenu ? t('editor.color.menuHint') : undefined}
       onPress={offersMenu ? openMenu : () => editor.chooseColor(color.index)}
       onLongPress={openMenu}
-      style={styles.bead}
+      style={{ width }}
     />
   );
 });
@@ -37,18 +44,20 @@ const LegendBead = memo(function LegendBead({ color, count, selected, onMenu }) 
 const BeadList = memo(function BeadList({ entries, onMenu }) {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const beadWidth = useBeadWidth();
   const list = useRef(null);
   const inView = useRef({ start: 0, width: Infinity });
   const chosenPlace = entries.findIndex((entry) => entry.selected);
 
   const revealChosen = useCallback(() => {
     const { start, width } = inView.current;
-    const left = chosenPlace * BEAD_WIDTH;
-    if (isWide || chosenPlace < 0 || (left >= start && left + BEAD_WIDTH <= start + width)) return;
+    const left = chosenPlace * beadWidth;
+    if (isWide || chosenPlace < 0 || (left >= start && left + beadWidth <= start + width)) return;
     list.current.scrollToIndex({ index: chosenPlace, viewPosition: 0.5 });
-  }, [chosenPlace, isWide]);
+  }, [beadWidth, chosenPlace, isWide]);
   useEffect(revealChosen, [revealChosen]);
 
+  const placeInRow = (_, index) => ({ index, length: beadWidth, offset: index * beadWidth });
   const layout = isWide
     ? { numColumns: SIDE_COLUMNS, initialNumToRender: 5 }
     : { horizontal: true, getItemLayout: placeInRow, style: styles.strip };
@@ -60,7 +69,7 @@ const BeadList = memo(function BeadList({ entries, onMenu }) {
       aria-label={t('editor.legend')}
       data={entries}
       keyExtractor={({ color }) => color.code}
-      renderItem={({ item }) => <LegendBead {...item} onMenu={onMenu} />}
+      renderItem={({ item }) => <LegendBead {...item} width={beadWidth} onMenu={onMenu} />}
       windowSize={3}
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.beads}
@@ -93,6 +102,5 @@ export function LegendBeads({ onMenu }) {
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0 },
-  beads: { paddingHorizontal: 5 },
-  bead: { width: BEAD_WIDTH },
+  beads: { paddingHorizontal: EDGE },
 });

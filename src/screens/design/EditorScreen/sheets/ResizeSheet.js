@@ -1,9 +1,8 @@
 // Adds or takes away rows and columns of pegs, about a chosen anchor.
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { MAX_HEIGHT, MAX_WIDTH } from '../../../../../core/pattern/limits.js';
 import { countBeadsCutOff, resizePattern } from '../../../../../core/pattern/reframe.js';
-import { readNumber } from '../../../../../core/text/readNumber.js';
+import { sizeReaders } from '../../../../../core/pattern/sizeReaders.js';
 import { Banner } from '../../../../components/Banner.js';
 import { Button } from '../../../../components/Button.js';
 import { Field, FieldFrame } from '../../../../components/Field.js';
@@ -25,8 +24,7 @@ export function ResizeSheet(sheet) {
   const { t, i18n } = useTranslation();
   const editor = useEditor();
   const { width, height } = useEditorState((state) => state.shown);
-  const readSide = (max) => (typed) => readNumber(typed, { language: i18n.language, min: 1, max });
-  const readers = { width: readSide(MAX_WIDTH), height: readSide(MAX_HEIGHT) };
+  const readers = sizeReaders(i18n.language);
   const form = useForm(
     { width: String(width), height: String(height), anchor: { x: 0.5, y: 0.5 } },
     readers,
