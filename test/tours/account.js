@@ -1,7 +1,7 @@
 // Sign-in, the Me tab, the profile, the account's settings and feedback.
 import { chooseFile, openTab, tap } from '../e2e/support/app.js';
+import { pictureFile } from '../e2e/support/commissions.js';
 import { makeUser, signIn } from '../support/accounts.js';
-import { samplePicture } from '../../dev/samples/pictures.js';
 
 export default async function tour({ page, t, open, shot }) {
   await open();
@@ -27,8 +27,7 @@ export default async function tour({ page, t, open, shot }) {
   await openTab(page, t('common.tabs.me'));
   await tap(page, t('account.editProfile'));
   await tap(page, t('account.addPhoto'));
-  const buffer = await samplePicture('panda', { aspect: 1 });
-  await chooseFile(page, t('pictures.gallery'), { name: 'me.jpg', mimeType: 'image/jpeg', buffer });
+  await chooseFile(page, t('pictures.gallery'), await pictureFile('panda'));
   await page.getByRole('button', { name: t('account.changePhoto') }).waitFor();
   await shot('profile');
   await tap(page, t('common.save'));

@@ -14,6 +14,9 @@ export const unreadSql = (side) => `(
   SELECT count(*) FROM messages m
   WHERE m.thread_id = b.id AND m.seq > b.${side}_read AND m.sender_id <> b.${side}_id)`;
 
+/** A hidden request leaves the lists of all its bidders but the chosen one. */
+export const SHOWS_TO_BIDDER = '(NOT r.hidden OR r.maker_id = b.maker_id)';
+
 async function findThread({ db }, user, threadId) {
   const thread = await db.one(
     `SELECT b.*, r.title, r.status, b.maker_id = r.maker_id AS is_awarded,
@@ -48,7 +51,12 @@ export async function readThread(ctx, user, threadId) {
   if (!thread) throw notFound();
   const { id, requestId, title, client, maker, side, lastMessage } = thread;
   return {
-    ...{ id, requestId, title, client, maker, lastMessage },
+    id,
+    requestId,
+    title,
+    client,
+    maker,
+    lastMessage,
     side: side ?? null,
     lastRead: side ? thread[`${side}Read`] : lastMessage,
     canWrite: Boolean(side) && (await isOpen(ctx, thread)),
@@ -93,10 +101,14 @@ export async function markRead(ctx, user, { threadId, number }) {
 }
 
 export function countUnread({ db }, user) {
-  const total = (side) => `(
-    SELECT coalesce(sum(${unreadSql(side)}), 0) FROM bids b
-    WHERE b.${side}_id = $1 AND b.${side}_read < b.last_message)`;
-  return db.one(`SELECT ${total('client')} AS mine, ${total('maker')} AS jobs`, [user.id]);
+  const total = (side, isListed) => `(
+    SELECT coalesce(sum(${unreadSql(side)}), 0) FROM bids b JOIN requests r ON r.id = b.request_id
+    WHERE b.${side}_id = $1 AND b.${side}_read < b.last_message AND ${isListed})`;
+  return db.one(
+    `SELECT ${total('client', true)} AS mine, ${total('maker', SHOWS_TO_BIDDER)} AS jobs,
+            (SELECT count(*) FROM requests WHERE maker_id = $1 AND status = 'paid') AS jobs_to_start`,
+    [user.id],
+  );
 }
 
 export async function mayViewChatPicture(ctx, mediaId, viewer) {

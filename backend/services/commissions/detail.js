@@ -21,7 +21,8 @@ function readBids({ db }, request, viewer, role, isJudge) {
             ${personWithId('b.maker_id')} AS maker
      FROM bids b JOIN requests r ON r.id = b.request_id
      WHERE r.id = $1 AND (b.maker_id = $2
-       OR b.client_id = $2 AND (NOT b.withdrawn OR b.last_message > 0))
+       OR b.client_id = $2 AND (b.maker_id = r.maker_id OR b.last_message > 0
+         OR NOT b.withdrawn AND ${notBlocked('b.maker_id', '$2')}))
      ORDER BY b.maker_id = r.maker_id DESC, b.withdrawn, b.seq`,
     [request.id, isJudge ? request.makerId : viewer.id],
   );

@@ -23,7 +23,10 @@ export async function listOwnPayouts(ctx, user, page) {
   ]);
   const titles = new Map(requests.map(({ id, title }) => [id, title]));
   const present = ({ id, payableId, status, amountFen, createdAt }) => ({
-    ...{ id, status, amountFen, createdAt },
+    id,
+    status,
+    amountFen,
+    createdAt,
     requestId: payableId,
     title: titles.get(payableId),
   });

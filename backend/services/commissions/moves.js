@@ -40,9 +40,6 @@ async function saveTracking({ db }, request, input) {
 const ON_ENTERING = {
   awarded: award,
   shipped: saveTracking,
-  disputed(_ctx, _request, { note }) {
-    if (!note) throw missing('note');
-  },
   completed: (ctx, request) => releaseToMaker(ctx, payableOf(request), request.makerId),
   async cancelled(ctx, request) {
     if (request.status === 'disputed') await refundPayer(ctx, payableOf(request));
@@ -53,8 +50,10 @@ async function move(ctx, request, role, { status, ...input }) {
   if (!mayMove(request.status, status, role)) {
     throw STATUSES.some((from) => mayMove(from, status, role)) ? movedOn() : forbidden();
   }
+  const needsReason = [request.status, status].includes('disputed');
+  if (needsReason && !input.note) throw missing('note');
   await ON_ENTERING[status]?.(ctx, request, input);
-  await setStatus(ctx, request.id, status, { role, note: input.note });
+  await setStatus(ctx, request.id, status, { role, note: needsReason ? input.note : null });
 }
 
 async function lockAs(ctx, user, requestId) {

@@ -15,8 +15,8 @@ test("unread counts the other side's messages until they are read", async () => 
   // Writing is not reading.
   await say(client, job, 'Hello').expect(200);
 
-  expect(await unreadOf(client)).toEqual({ mine: 2, jobs: 0 });
-  expect(await unreadOf(maker)).toEqual({ mine: 0, jobs: 1 });
+  expect(await unreadOf(client)).toEqual({ mine: 2, jobs: 0, jobsToStart: 0 });
+  expect(await unreadOf(maker)).toEqual({ mine: 0, jobs: 1, jobsToStart: 0 });
   expect((await bodyOf(client.get('/requests/mine'))).items[0].unread).toBe(2);
 
   await client.put(`${thread}/read`, { number: 1 }).expect(204);
@@ -25,6 +25,13 @@ test("unread counts the other side's messages until they are read", async () => 
   await client.put(`${thread}/read`, { number: 1 }).expect(204);
   await say(maker, job, 'Thanks').expect(200);
   expect((await unreadOf(client)).mine).toBe(1);
+});
+
+test('a paid job calls for its maker until they start', async () => {
+  const { maker, path } = await makeCommission(server, 'paid');
+  expect((await unreadOf(maker)).jobsToStart).toBe(1);
+  await maker.patch(path, { status: 'in_progress' }).expect(200);
+  expect((await unreadOf(maker)).jobsToStart).toBe(0);
 });
 
 test('messages sent at once are numbered without a gap', async () => {
