@@ -62,7 +62,7 @@ export function Stage({ ref, layers, handlers, accessibilityLabel, ...options })
   return (
     <>
       <GestureDetector gesture={gesture}>{surface}</GestureDetector>
-      <ZoomButtons {...viewer} withSteps={mode !== 'draw'} bottomInset={bottomInset} />
+      <ZoomButtons {...viewer} withSteps={mode === 'hand'} bottomInset={bottomInset} />
     </>
   );
 }

@@ -41,6 +41,7 @@ export function BeadCanvas({
   useImperativeHandle(ref, () => ({
     redraw,
     fit: () => viewer.current?.fit(),
+    revealRow: (row) => viewer.current?.revealRow(row),
     setHint: (text) => hint.set(text),
     // A copy, because a value that has crossed to the UI thread may not change again.
     setSelection: (region) => selection.set(region && copyRegion(region)),

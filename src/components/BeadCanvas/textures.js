@@ -3,15 +3,16 @@
 import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { clamp } from '../../../core/clamp.js';
 import { hexToRgb } from '../../../core/color/index.js';
+import { EMPTY } from '../../../core/pattern/limits.js';
+import { consume, drawImage } from '../../services/pictures/drawImage.js';
 import { HALF_DIGIT } from './paint/pen.js';
 
 // On a phone `fromBytes` takes the array's whole buffer, so `bytes` must not be a view of a part.
 function imageOf(bytes, width, height, colorType) {
-  const data = Skia.Data.fromBytes(bytes);
   const info = { width, height, colorType, alphaType: AlphaType.Premul };
-  const image = Skia.Image.MakeImage(info, data, bytes.length / height);
-  data.dispose();
-  return image;
+  return consume(Skia.Data.fromBytes(bytes), (data) =>
+    Skia.Image.MakeImage(info, data, bytes.length / height),
+  );
 }
 
 /** Two alpha bytes a cell. Alpha is the one channel that no color conversion touches. */
@@ -28,7 +29,7 @@ export function marksTexture(cellIndexes, { width, height }) {
 export function colorsTexture(palette, strengths) {
   const width = palette.colors.length + 1;
   const bytes = new Uint8Array(width * 2 * 4).fill(255);
-  for (const { index, hex } of palette.colors) {
+  for (const { index, hex } of [{ index: EMPTY, hex: '#000000' }, ...palette.colors]) {
     const rgb = hexToRgb(hex);
     bytes.set([rgb >> 16, rgb >> 8, rgb], index * 4);
     bytes[(width + index) * 4] = 255 * (strengths?.[index] ?? 1);
@@ -48,22 +49,19 @@ export function labelAtlas(texts, textSize, typeface, pixelRatio) {
   const width = Math.round(TILE_POINTS * clamp(pixelRatio, 1.5, 3));
   const height = Math.round(width * 0.7);
   const rows = Math.ceil(texts.length / TILES_ACROSS);
-  // Drawn on the CPU: a GPU image made on this thread could not be shown by the UI thread.
-  const surface = Skia.Surface.Make(width * TILES_ACROSS, height * rows);
-  const canvas = surface.getCanvas();
   const paint = Skia.Paint();
   const font = Skia.Font(typeface, width);
-  canvas.clear(Skia.Color('transparent'));
   const widths = texts.map((text) => font.getTextWidth(text) / width);
-  texts.forEach((text, place) => {
-    const size = Math.floor(width * Math.min(textSize, TEXT_WIDTH / widths[place]));
-    const x = ((place % TILES_ACROSS) + 0.5) * width - (widths[place] * size) / 2;
-    const y = (Math.floor(place / TILES_ACROSS) + 0.5) * height + size * HALF_DIGIT;
-    font.setSize(size);
-    canvas.drawText(text, x, y, paint, font);
-  });
-  surface.flush();
-  const image = surface.makeImageSnapshot();
-  [font, paint, surface].forEach((object) => object.dispose());
+  const image = drawImage(width * TILES_ACROSS, height * rows, (canvas) =>
+    texts.forEach((text, place) => {
+      const size = Math.floor(width * Math.min(textSize, TEXT_WIDTH / widths[place]));
+      const x = ((place % TILES_ACROSS) + 0.5) * width - (widths[place] * size) / 2;
+      const y = (Math.floor(place / TILES_ACROSS) + 0.5) * height + size * HALF_DIGIT;
+      font.setSize(size);
+      canvas.drawText(text, x, y, paint, font);
+    }),
+  );
+  font.dispose();
+  paint.dispose();
   return { image, uniforms: [width, height, TILES_ACROSS] };
 }

@@ -49,5 +49,13 @@ export function useCamera({ size, pattern: { width, height }, framed, rulers, bo
     camera.set(withTiming(zoomed, GLIDE));
   }
 
-  return { camera, stage, fit, zoomBy };
+  function revealRow(row) {
+    const now = camera.get();
+    const middle = middleOf(stage.room);
+    const from = { x: middle.x, y: now.y + (row + 0.5) * now.scale };
+    if (2 * Math.abs(from.y - middle.y) + now.scale <= stage.room.height + 2) return;
+    camera.set(withTiming(moveCamera(now, stage, { from, to: middle, zoom: 1 }), GLIDE));
+  }
+
+  return { camera, stage, fit, zoomBy, revealRow };
 }

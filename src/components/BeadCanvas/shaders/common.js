@@ -43,11 +43,14 @@ float within(float edge) {
   return saturate(0.5 - edge * pegPixels);
 }
 
+float3 awayFromBoard() {
+  return float3(step(lightness(boardColor), 0.5));
+}
+
 // A bead's outline is faint, unless the bead would otherwise vanish into the board.
 float3 outlineOf(float3 color) {
   float likeness = 1 - smoothstep(0.08, 0.45, distance(color, boardColor));
-  float3 away = float3(step(lightness(boardColor), 0.5));
-  return mix(color * 0.88, mix(color, away, 0.34), likeness);
+  return mix(color * 0.88, mix(color, awayFromBoard(), 0.34), likeness);
 }
 
 float outlineWidth() {

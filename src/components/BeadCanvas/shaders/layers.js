@@ -20,7 +20,7 @@ half4 main(float2 p) {
   float2 turned = float2(-spread.y, spread.x);
   float cover = atlas.eval(texel + spread).a + atlas.eval(texel - spread).a
     + atlas.eval(texel + turned).a + atlas.eval(texel - turned).a;
-  float3 ink = float3(step(lightness(colorOf(indexAt(p))), 0.46));
+  float3 ink = float3(step(lightness(colorOf(indexAt(p))), 0.48));
   return half4(float4(ink, 1) * saturate(cover * 0.28));
 }`;
 

@@ -45,21 +45,23 @@ half4 main(float2 p) {
   return half4(over(cell, float3(step(lightness(color), 0.3)), line * 0.2 * detail));
 }`;
 
-// Beads of one color that follow each other along a row join into one bar.
+// Lit beads that follow each other along a row are strung together. The strength of the empty index
+// shades the board, to set off a lit color that is much like it.
 const runs = `
 half4 main(float2 p) {
   float index = indexAt(p);
   float2 fromMiddle = fract(p) - 0.5;
   float radius = length(fromMiddle);
-  if (index == 0) return half4(emptyPeg(radius));
+  float4 ground = float4(awayFromBoard(), 1) * strengthOf(0);
+  if (index == 0) return half4(over(ground, pegColor, emptyPeg(radius).a));
 
   float3 color = colorOf(index);
   float strength = strengthOf(index);
   if (strength < 0.99) {
-    return half4(outlined(float4(0), color, max(radius - 0.44, 0.17 - radius)) * strength);
+    return half4(mix(ground, outlined(ground, color, max(radius - 0.44, 0.17 - radius)), strength));
   }
   bool joined = indexAt(p + float2(fromMiddle.x < 0 ? -1 : 1, 0)) == index;
-  return half4(outlined(float4(0), color, (joined ? abs(fromMiddle.y) : radius) - 0.47));
+  return half4(outlined(ground, color, min(radius - 0.47, joined ? abs(fromMiddle.y) - 0.34 : 1)));
 }`;
 
 export const VIEWS = { beads, ironed, chart, runs };

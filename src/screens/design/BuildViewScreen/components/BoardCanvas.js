@@ -1,13 +1,24 @@
 // One board, with the lit color as numbered runs and the others faded.
 import { useEffect, useMemo, useRef } from 'react';
 import { runNumbers } from '../../../../../core/build/runs.js';
+import { hexToLab } from '../../../../../core/color/index.js';
+import { colorAt, getPalette } from '../../../../../core/palettes/index.js';
+import { EMPTY } from '../../../../../core/pattern/limits.js';
 import { BAR_ROOM } from '../../../../components/BeadCanvas/CanvasBar.js';
 import { BeadCanvas } from '../../../../components/BeadCanvas/index.js';
+import { useTheme } from '../../../../theme/index.js';
 
 // Beads that are on the real board already are landmarks, so they show more than those to come.
-const STRENGTH = { lit: 1, placed: 0.42, toCome: 0.13 };
+const STRENGTH = { lit: 1, placed: 0.42, toCome: 0.15 };
+const BOARD_SHADE = 0.45;
+
+function fadesIntoBoard({ hex }, theme) {
+  const { l: lightness } = hexToLab(hex);
+  return theme.isDark ? lightness < 45 : lightness > 85;
+}
 
 export function BoardCanvas({ build: { board, color, ticked, row, readRow } }) {
+  const theme = useTheme();
   const canvas = useRef(null);
   const numbers = useMemo(() => runNumbers(board, color), [board, color]);
   const strengths = useMemo(() => {
@@ -15,8 +26,12 @@ export function BoardCanvas({ build: { board, color, ticked, row, readRow } }) {
       if (color === null || index === color) return STRENGTH.lit;
       return ticked.has(key) ? STRENGTH.placed : STRENGTH.toCome;
     };
-    return Object.fromEntries(board.steps.map((step) => [step.index, strengthOf(step)]));
-  }, [board, color, ticked]);
+    const isShaded = color && fadesIntoBoard(colorAt(getPalette(board.paletteId), color), theme);
+    return Object.fromEntries([
+      [EMPTY, isShaded ? BOARD_SHADE : 0],
+      ...board.steps.map((step) => [step.index, strengthOf(step)]),
+    ]);
+  }, [board, color, ticked, theme]);
 
   useEffect(() => {
     canvas.current.fit();
@@ -24,6 +39,7 @@ export function BoardCanvas({ build: { board, color, ticked, row, readRow } }) {
   useEffect(() => {
     const region = { x: 0, y: row, width: board.width, height: 1 };
     canvas.current.setSelection(row === null ? null : region);
+    if (row !== null) canvas.current.revealRow(row);
   }, [row, board.width]);
 
   return (

@@ -1,6 +1,9 @@
 // The build in hand: its progress, the board, and the controls below or beside it.
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { nextRow } from '../../../../../core/build/runs.js';
+import { CanvasBar } from '../../../../components/BeadCanvas/CanvasBar.js';
+import { Button } from '../../../../components/Button.js';
 import { IconButton } from '../../../../components/IconButton.js';
 import { ProgressBar } from '../../../../components/ProgressBar.js';
 import { Fill } from '../../../../components/Row.js';
@@ -50,12 +53,28 @@ export function Build({ pattern, progress, save }) {
       <Fill style={isWide && styles.beside}>
         <Fill>
           <BoardCanvas build={build} />
-          <RowReader build={build} />
+          {build.row === null && (
+            <CanvasBar compact>
+              <Button
+                compact
+                variant="plain"
+                icon="reorder-four-outline"
+                label={t('build.readRows')}
+                onPress={() => build.readRow(nextRow(build.board, -1, 1, build.color))}
+              />
+            </CanvasBar>
+          )}
         </Fill>
         <View style={[styles.panel, isWide && styles.panelBeside]}>
-          <StepHeading pattern={pattern} build={build} />
-          <ColorSteps build={build} asGrid={isWide} />
-          <NextAction build={build} />
+          {build.row === null ? (
+            <>
+              <StepHeading pattern={pattern} build={build} />
+              <ColorSteps build={build} asGrid={isWide} />
+              <NextAction build={build} />
+            </>
+          ) : (
+            <RowReader build={build} />
+          )}
         </View>
       </Fill>
     </Screen>

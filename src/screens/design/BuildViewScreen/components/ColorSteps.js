@@ -9,7 +9,7 @@ import { Text } from '../../../../components/Text.js';
 import { useStyles } from '../styles.js';
 
 // The lit color is scrolled to, with this many points of those before it still in view.
-const LEAD = 90;
+const LEAD = 120;
 
 export function ColorSteps({ build: { board, step, ticked, light }, asGrid }) {
   const styles = useStyles();
@@ -27,6 +27,7 @@ export function ColorSteps({ build: { board, step, ticked, light }, asGrid }) {
   return (
     <ScrollView
       ref={scroller}
+      style={styles.steps}
       horizontal={!asGrid}
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={asGrid ? styles.colorGrid : styles.colors}

@@ -16,7 +16,7 @@ export function StepHeading({ pattern, build }) {
   const { boards, board, step } = build;
   const color = step && colorAt(getPalette(pattern.paletteId), step.index);
   return (
-    <Row style={styles.inset}>
+    <Row style={styles.heading}>
       <Fill aria-live="polite">
         <Text role="heading" variant="strong" numberOfLines={1}>
           {color ? colorLabel(color) : t('build.allColors')}

@@ -80,7 +80,7 @@ export function UnderlayAdjustPanel({ underlay }) {
           onPress={underlay.stopAdjusting}
         />
       </Row>
-      <Row wrap style={styles.groups}>
+      <Row wrap gap={6} style={styles.groups}>
         <Group title={t('underlay.move')}>{nudges(MOVES)}</Group>
         <Group title={t('underlay.width', { pegs: format.number(value.width) })}>
           {nudges(SIZES)}
@@ -106,13 +106,11 @@ export function UnderlayAdjustPanel({ underlay }) {
           <Button
             compact
             variant="plain"
-            icon="contract-outline"
             {...key('underlay.fit', () => fitUnderlay(value, board))}
           />
           <Button
             compact
             variant="plain"
-            icon="expand-outline"
             {...key('underlay.fill', () => fillUnderlay(value, board))}
           />
         </Group>

@@ -3,10 +3,8 @@ import { useEffect, useState } from 'react';
 import { device } from '../../../../services/device.js';
 import { loadImage, pixelsOf } from '../../../../services/pictures/pixels.js';
 
-async function loadKept(file) {
-  const uri = await device.files.uriOf(file);
-  return uri && loadImage(uri);
-}
+// A pattern from the cloud arrives before its picture does.
+const LOOK_AGAIN_MS = 2000;
 
 /** Gives `{ image, pixels, missing }`, none of them set while it loads. */
 export function useUnderlayPicture(file, visible) {
@@ -16,11 +14,24 @@ export function useUnderlayPicture(file, visible) {
   useEffect(() => {
     if (!file) return;
     let wanted = true;
-    loadKept(file)
-      .catch(() => null)
-      .then((found) => wanted && setLoaded({ file, image: found, missing: !found }));
+    let timer;
+    const settle = (found) =>
+      wanted &&
+      setLoaded((last) =>
+        !found && last.missing && last.file === file
+          ? last
+          : { file, image: found, missing: !found },
+      );
+    async function find() {
+      const uri = await device.files.uriOf(file);
+      if (!uri && wanted) timer = setTimeout(look, LOOK_AGAIN_MS);
+      return uri && loadImage(uri);
+    }
+    const look = () => find().then(settle, () => settle(null));
+    look();
     return () => {
       wanted = false;
+      clearTimeout(timer);
     };
   }, [file]);
 
