@@ -40,7 +40,7 @@ export function PersonLink({ person, note, size = 40, children }) {
         <Fill>
           <PersonName person={person} />
           {Boolean(note) && (
-            <Text variant="note" tone="muted" numberOfLines={1}>
+            <Text variant="note" tone="muted" numberOfLines={2}>
               {note}
             </Text>
           )}

@@ -1,4 +1,5 @@
 // The community through its screens. Each test has an empty server of its own.
+import { toSnapshot } from '../../core/share/snapshot.js';
 import { samplePattern } from '../../dev/samples/patterns.js';
 import { samplePicture } from '../../dev/samples/pictures.js';
 import { signIn, signInByCode } from '../support/accounts.js';
@@ -135,6 +136,30 @@ test('a pattern is published across a sign-in, its caption edited, and the work 
   await tap(page, 'Delete');
   await agree(page, 'Delete');
   await expect(shownText(page, 'Be the first to publish')).toBeVisible();
+});
+
+test('an imported pattern, published from the editor, has the very same beads', async ({
+  page,
+  ann,
+  mei,
+}) => {
+  const pattern = samplePattern('rainbow');
+  await publishSample(mei, 'rainbow');
+  await signIn(page, ann);
+  await openTab(page, 'Community');
+  await named(page, 'button', 'Rainbow').tap();
+  await tap(page, 'Import pattern');
+  await tap(page, 'Make and share');
+  await tap(page, 'Publish');
+  await field(page, 'Title').fill('My rainbow');
+  await named(page, 'switch', 'Let others import').tap();
+  await tap(page, 'Publish');
+  await expect(named(page, 'heading', 'My rainbow')).toBeVisible();
+
+  const [work] = (await mei.api.get('/feed/latest')).items;
+  expect(await mei.api.get(`/works/${work.id}/pattern`)).toEqual(
+    toSnapshot({ ...pattern, title: 'My rainbow' }),
+  );
 });
 
 test('scrolling reaches the oldest work while others post, and the tab fetches the newest', async ({

@@ -52,8 +52,8 @@ function ApplicationCard({ application: { id, applicant, statement, pictureUrls,
       <Verdict
         key={id}
         choices={[
-          { label: words('decline'), icon: 'close', onPress: decline },
-          { label: words('approve'), icon: 'checkmark', variant: 'soft', onPress: approve },
+          { label: words('approve'), icon: 'checkmark', onPress: approve },
+          { label: words('decline'), icon: 'close', variant: 'danger', onPress: decline },
         ]}
       />
     </Card>

@@ -35,8 +35,10 @@ export async function deleteWork(work) {
 }
 
 export async function addComment(workId, text) {
-  putFirst(commentsQuery(workId).queryKey, await communityApi.addComment(workId, text));
+  const comment = await communityApi.addComment(workId, text);
+  putFirst(commentsQuery(workId).queryKey, comment);
   refresh('work', workId);
+  return comment;
 }
 
 export async function deleteComment(workId, commentId) {

@@ -1,9 +1,10 @@
 // A work's page: its picture, its story, and the comments on it.
 import { useQuery } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '../../../components/Button.js';
 import { Card } from '../../../components/Card.js';
 import { SectionTitle } from '../../../components/ListRow.js';
 import { PagedList } from '../../../components/PagedList.js';
@@ -23,8 +24,6 @@ import { WorkPicture } from './components/WorkPicture.js';
 import { WorkStory } from './components/WorkStory.js';
 import { useCommentDraft } from './useCommentDraft.js';
 
-const STORY_LEFT_IN_VIEW = 120;
-
 export function WorkScreen({ route }) {
   const { workId } = route.params;
   const { t } = useTranslation();
@@ -32,13 +31,15 @@ export function WorkScreen({ route }) {
   const list = useRef(null);
   const query = useQuery(workQuery(workId));
   const comments = usePagedQuery(commentsQuery(workId));
+  const [sentId, setSentId] = useState(null);
   // Held here, because signing in empties the cache and so unmounts all that is below.
-  const draft = useCommentDraft(workId, () =>
-    list.current?.scrollToOffset({
-      offset: list.current.getFirstItemOffset() - STORY_LEFT_IN_VIEW,
-      animated: true,
-    }),
-  );
+  const draft = useCommentDraft(workId, setSentId);
+  const conversation = useMemo(() => [...comments.items].reverse(), [comments.items]);
+
+  const isSentShown = comments.items[0]?.id === sentId;
+  useEffect(() => {
+    if (isSentShown) list.current?.scrollToEnd();
+  }, [isSentShown, sentId]);
 
   const work = query.data;
   if (!work) return <MissingScreen query={query} title={t('community.work.title')} />;
@@ -53,6 +54,14 @@ export function WorkScreen({ route }) {
       <SectionTitle style={styles.commentsTitle}>
         {t('community.comments.count', { count: work.commentCount })}
       </SectionTitle>
+      {comments.hasNextPage && (
+        <Button
+          compact
+          label={t('community.comments.earlier')}
+          busy={comments.isFetchingNextPage}
+          onPress={comments.loadMore}
+        />
+      )}
     </>
   );
 
@@ -71,6 +80,9 @@ export function WorkScreen({ route }) {
             ref={list}
             query={refreshingBoth(comments, query)}
             header={header}
+            data={conversation}
+            onEndReached={null}
+            ListFooterComponent={null}
             renderItem={({ item }) => <CommentRow comment={item} work={work} />}
             empty={{
               icon: 'chatbubble-outline',

@@ -15,11 +15,11 @@ export function useCommentDraft(workId, onSent) {
   useLeaveGuard(form.isDirty);
 
   const [send, busy] = useAction(async (text) => {
-    await addComment(workId, text);
+    const { id } = await addComment(workId, text);
     form.set('text', '');
     Keyboard.dismiss();
     feelSuccess();
-    onSent();
+    onSent(id);
   });
 
   return {

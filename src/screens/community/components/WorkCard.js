@@ -26,13 +26,15 @@ export const WorkCard = memo(function WorkCard({ work }) {
         label={`${byline}, ${t('community.comments.count', { count: commentCount })}`}
       >
         <Row gap={space.xs} style={styles.titleRow}>
-          <Text variant="label" numberOfLines={1} style={styles.fill}>
+          <Text variant="label" numberOfLines={2} style={styles.fill}>
             {title}
           </Text>
-          <Icon name="chatbubble-outline" size={14} tone="muted" />
-          <Text variant="note" tone="muted">
-            {format.number(commentCount)}
-          </Text>
+          <Row gap={space.xs} style={styles.comments}>
+            <Icon name="chatbubble-outline" size={15} tone="muted" />
+            <Text variant="note" tone="muted">
+              {format.number(commentCount)}
+            </Text>
+          </Row>
         </Row>
       </WorkTile>
       <Row gap={0} style={styles.authorRow}>
@@ -48,7 +50,8 @@ export const WorkCard = memo(function WorkCard({ work }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  titleRow: { paddingHorizontal: space.md, paddingTop: space.sm + 2 },
+  comments: { marginTop: 2 },
+  titleRow: { alignItems: 'flex-start', paddingHorizontal: space.md, paddingTop: space.sm + 2 },
   authorRow: { paddingLeft: space.md },
   like: { paddingLeft: space.xs, paddingRight: space.md },
 });

@@ -19,13 +19,14 @@ import { FollowButton } from '../../components/FollowButton.js';
 import { UnblockButton } from '../../components/UnblockButton.js';
 
 function Figure({ count, name, onPress }) {
+  const { t } = useTranslation();
   const figure = useFormat().number(count);
   const Surface = onPress ? Touchable : View;
   return (
     <Surface accessible style={styles.figure} {...(onPress && { onPress })}>
       <Text variant="heading">{figure}</Text>
       <Text variant="note" tone="muted">
-        {name}
+        {t(`community.profile.figures.${name}`, { count })}
       </Text>
     </Surface>
   );
@@ -62,7 +63,7 @@ export function ProfileCard({ profile, isOwn }) {
   const isWide = useIsWide();
   const [, followerCount] = useReaction(profile.id, profile.followed, profile.followerCount);
   const people = (list) => ({
-    name: t(`community.people.${list}.name`),
+    name: list,
     onPress: () =>
       navigation.push('People', { userId: profile.id, list, name: profile.displayName }),
   });
@@ -89,7 +90,7 @@ export function ProfileCard({ profile, isOwn }) {
       </View>
       <View style={half}>
         <Row>
-          <Figure count={profile.workCount} name={t('community.profile.works')} />
+          <Figure count={profile.workCount} name="works" />
           <Figure count={followerCount} {...people('followers')} />
           <Figure count={profile.followingCount} {...people('following')} />
         </Row>

@@ -9,11 +9,12 @@ import { PatternThumbnail } from '../../../../components/beads/PatternThumbnail.
 import { Button } from '../../../../components/Button.js';
 import { ChipGroup } from '../../../../components/Chip.js';
 import { FieldFrame } from '../../../../components/Field.js';
+import { Icon } from '../../../../components/Icon.js';
 import { usePicturePicker } from '../../../../hooks/usePicturePicker.js';
-import { makeStyles, radius, space } from '../../../../theme/index.js';
+import { makeStyles, radius } from '../../../../theme/index.js';
 import { PaperPicker } from './PaperPicker.js';
 
-const PREVIEW_SIZE = 216;
+const PREVIEW_SIZE = 196;
 const KINDS = { pattern: 'grid-outline', photo: 'camera-outline' };
 
 export function PictureStep({ pattern, form }) {
@@ -48,15 +49,19 @@ export function PictureStep({ pattern, form }) {
           <PaperPicker value={paper} onChange={(chosen) => form.set('paper', chosen)} />
         </>
       ) : (
-        <View style={[styles.preview, photo && styles.withPhoto]}>
-          {photo && (
-            <Image
-              source={photo.uri}
-              contentFit="contain"
-              accessibilityLabel={t('community.publish.kinds.photo')}
-              style={StyleSheet.absoluteFill}
-            />
-          )}
+        <>
+          <View style={styles.preview}>
+            {photo ? (
+              <Image
+                source={photo.uri}
+                contentFit="contain"
+                accessibilityLabel={t('community.publish.kinds.photo')}
+                style={StyleSheet.absoluteFill}
+              />
+            ) : (
+              <Icon name="image-outline" size={48} tone="muted" />
+            )}
+          </View>
           <Button
             compact
             icon="camera-outline"
@@ -64,7 +69,7 @@ export function PictureStep({ pattern, form }) {
             busy={picker.busy}
             onPress={picker.open}
           />
-        </View>
+        </>
       )}
       {picker.sheet}
     </FieldFrame>
@@ -80,5 +85,4 @@ const useStyles = makeStyles((theme) => ({
     overflow: 'hidden',
     backgroundColor: theme.chip,
   },
-  withPhoto: { justifyContent: 'flex-end', paddingBottom: space.sm },
 }));
