@@ -12,17 +12,22 @@ const NEXT_STEPS = [
   { route: 'Publish', name: 'publish', icon: 'people-outline' },
 ];
 
-export function useNextSteps() {
+export function useSaveAndOpen() {
   const editor = useEditor();
   const navigation = useNavigation();
+  return async (route) => {
+    await editor.save();
+    navigation.navigate(route, { patternId: editor.id });
+  };
+}
+
+export function useNextSteps() {
+  const saveAndOpen = useSaveAndOpen();
   const { t } = useTranslation();
   return NEXT_STEPS.map(({ route, name, icon }) => ({
     icon,
     label: t(`editor.next.${name}`),
     subtitle: t(`editor.nextHints.${name}`),
-    async onPress() {
-      await editor.save();
-      navigation.navigate(route, { patternId: editor.id });
-    },
+    onPress: () => saveAndOpen(route),
   }));
 }

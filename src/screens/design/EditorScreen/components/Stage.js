@@ -5,12 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { colorAt, getPalette } from '../../../../../core/palettes/index.js';
 import { mirrorsOf } from '../../../../../core/tools/index.js';
 import { BeadCanvas } from '../../../../components/BeadCanvas/index.js';
+import { LedStatusPill } from '../../../../components/LedStatusPill.js';
 import { Fill } from '../../../../components/Row.js';
 import { feelPick } from '../../../../services/haptics.js';
 import { useEditorPreferences } from '../../../../stores/editorPreferences.js';
-import { space, TOUCH_SIZE } from '../../../../theme/index.js';
+import { space } from '../../../../theme/index.js';
 import { useEditor, useEditorState } from '../editorContext.js';
 import { UnderlayBar } from '../underlay/index.js';
+import { useSaveAndOpen } from '../useNextSteps.js';
 import { LooseBeadsNotice } from './LooseBeadsNotice.js';
 import { TravelNotice } from './TravelNotice.js';
 
@@ -25,6 +27,7 @@ function colorsToTraceWith({ toolId, traceColors, legend, pattern }) {
 export function Stage({ pattern, underlay, showsLoose, onHideLoose }) {
   const { t } = useTranslation();
   const editor = useEditor();
+  const saveAndOpen = useSaveAndOpen();
   const canvas = useRef(null);
   const toolId = useEditorState((state) => state.toolId);
   const symmetry = useEditorState((state) => state.symmetry);
@@ -73,6 +76,7 @@ export function Stage({ pattern, underlay, showsLoose, onHideLoose }) {
         {...underlay.canvasProps}
       />
       <View style={styles.notices}>
+        <LedStatusPill patternId={editor.id} onPress={() => saveAndOpen('LedPreview')} />
         <TravelNotice />
       </View>
       <UnderlayBar underlay={underlay} />
@@ -81,12 +85,12 @@ export function Stage({ pattern, underlay, showsLoose, onHideLoose }) {
 }
 
 const styles = StyleSheet.create({
-  // Below the ruler, and clear of the canvas's own button in the corner.
+  // Clear of the rulers.
   notices: {
     position: 'absolute',
     top: space.xl + space.xs,
-    left: TOUCH_SIZE + space.md,
-    right: TOUCH_SIZE + space.md,
+    left: space.xxl,
+    right: space.xxl,
     alignItems: 'center',
     gap: space.xs,
     pointerEvents: 'box-none',
