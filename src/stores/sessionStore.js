@@ -7,6 +7,7 @@ import { openQueriesOf } from '../services/api/keptQueries.js';
 import { queryClient } from '../services/api/queryClient.js';
 import { device } from '../services/device.js';
 import { eraseOwner, openRecords } from '../services/storage/records.js';
+import { offerUpload } from './localWork.js';
 import { currentOwner, LOCAL_OWNER, onOwnerChange, switchOwner } from './ownerStore.js';
 
 const KEY = 'account';
@@ -56,6 +57,7 @@ export async function startSession({ user, token }) {
   await device.token.remove();
   await openSessionRecords().write(KEY, user);
   await device.token.write(token);
+  await offerUpload(user.id);
   await changeTo(user, token);
 }
 

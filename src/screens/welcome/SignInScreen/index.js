@@ -21,7 +21,9 @@ export function SignInScreen({ navigation }) {
     await startSession(session);
     useSettings.setState({ welcomed: true });
     feelSuccess();
-    if (navigation.isFocused()) navigation.goBack();
+    // The screens beneath show the lapsed account's things, which are not for another to see.
+    if (lapsedAccount && lapsedAccount.id !== session.user.id) navigation.popToTop();
+    else if (navigation.isFocused()) navigation.goBack();
   }
 
   return (

@@ -10,6 +10,7 @@ import { accountApi } from '../../../../services/api/accountApi.js';
 import { describeError } from '../../../../services/describeError.js';
 import { sweepPictures } from '../../../../services/pictures/keptPictures.js';
 import { choose, confirm } from '../../../../stores/dialogStore.js';
+import { readyToSignOut } from '../../../../stores/readyToSignOut.js';
 import { deleteAccount, signOut, useAccount, useUser } from '../../../../stores/sessionStore.js';
 import { showToast } from '../../../../stores/toastStore.js';
 
@@ -27,7 +28,7 @@ export function AccountSection() {
   const user = useUser();
 
   async function leave() {
-    const isSure = await confirm({
+    const isSure = await readyToSignOut({
       title: t('account.signOutTitle'),
       message: t('account.signOutMessage'),
       confirmLabel: t('account.signOut'),
