@@ -5,7 +5,7 @@ import { cellCode } from '../palettes/cellCode.js';
 import { colorAt, getPalette } from '../palettes/index.js';
 import { boardGrid } from '../pattern/boards.js';
 import { EMPTY } from '../pattern/limits.js';
-import { cellsIn } from '../pattern/regions.js';
+import { cutCells } from '../pattern/reframe.js';
 import { INKS } from './inks.js';
 
 const GUIDE_EVERY = 5;
@@ -65,7 +65,7 @@ function drawNumbers(pen, region, { x, y, cell, gutter }) {
 export function drawChart(pen, pattern, region, place) {
   const palette = getPalette(pattern.paletteId);
   const { x, y, cell, hairline } = place;
-  pen.grid({ x, y, cell, columns: region.width, cells: cellsIn(pattern, region) }, (own, index) =>
+  pen.grid({ x, y, cell, columns: region.width, cells: cutCells(pattern, region) }, (own, index) =>
     drawCell(own, index === EMPTY ? null : colorAt(palette, index), cell),
   );
   const { pegs } = boardGrid(pattern);

@@ -6,20 +6,20 @@ import { INKS } from './inks.js';
 
 /** The least width of a column whose rows are `rowHeight` tall. */
 export const legendColumnWidth = (palette, rowHeight) =>
-  rowHeight * (palette.colors[0].name ? 9.5 : 4);
+  rowHeight * (palette.colors[0].name ? 9.5 : 4.5);
 
 function drawItem(pen, color, count, { x, y, width, rowHeight }) {
   const swatch = { x, y, width: rowHeight * 1.5, height: rowHeight * 0.84 };
   const edge = rowHeight / 32;
   const size = rowHeight * 0.48;
-  const padding = rowHeight * 0.25;
-  pen.rect(x, y - edge, width - padding, swatch.height + 2 * edge, INKS.emptyPeg);
+  const [padding, gap] = [rowHeight * 0.25, rowHeight * 0.5];
+  pen.rect(x, y - edge, width - gap, swatch.height + 2 * edge, INKS.emptyPeg);
   pen.rect(x - edge, y - edge, swatch.width + 2 * edge, swatch.height + 2 * edge, INKS.grid);
   pen.rect(x, y, swatch.width, swatch.height, color.hex);
   drawCode(pen, color, { ...swatch, size });
 
   const line = { y: y + swatch.height / 2, size };
-  const [start, end] = [x + swatch.width + padding, x + width - 2 * padding];
+  const [start, end] = [x + swatch.width + padding, x + width - gap - padding];
   const countWidth = rowHeight * 1.8;
   pen.text(count, { ...line, x: end, maxWidth: countWidth, align: 'right' });
   const label = cellCode(color) === color.code ? color.name : colorLabel(color);

@@ -2,6 +2,13 @@
 import { colorAt, getPalette } from '../palettes/index.js';
 import { INKS } from './inks.js';
 
+function drawFrame(pen, part, { x, y, cell, edge, ink }) {
+  const [left, top] = [x + part.x * cell - edge / 2, y + part.y * cell - edge / 2];
+  const [across, down] = [part.width * cell, part.height * cell];
+  for (const offset of [0, down]) pen.rect(left, top + offset, across + edge, edge, ink);
+  for (const offset of [0, across]) pen.rect(left + offset, top, edge, down + edge, ink);
+}
+
 /** `parts` are regions; those with a `number` show it. */
 export function drawOverview(pen, pattern, parts, { x, y, cell, hairline }) {
   const palette = getPalette(pattern.paletteId);
@@ -11,13 +18,10 @@ export function drawOverview(pen, pattern, parts, { x, y, cell, hairline }) {
     own.rect(0, 0, cell + hairline, cell + hairline, colorAt(palette, index)?.hex ?? INKS.emptyPeg),
   );
 
+  // White beneath the red lines keeps them in sight on red beads.
   const edge = hairline * 3;
-  for (const part of parts) {
-    const [left, top] = [x + part.x * cell - edge / 2, y + part.y * cell - edge / 2];
-    const [across, down] = [part.width * cell, part.height * cell];
-    for (const offset of [0, down]) pen.rect(left, top + offset, across + edge, edge, INKS.seam);
-    for (const offset of [0, across]) pen.rect(left + offset, top, edge, down + edge, INKS.seam);
-  }
+  for (const part of parts) drawFrame(pen, part, { x, y, cell, edge: edge * 2, ink: INKS.paper });
+  for (const part of parts) drawFrame(pen, part, { x, y, cell, edge, ink: INKS.seam });
 
   const radius = hairline * 28;
   for (const part of parts.filter(({ number }) => number && parts.length > 1)) {

@@ -2,7 +2,8 @@
 import { getPalette } from '../palettes/index.js';
 import { boardGrid } from '../pattern/boards.js';
 import { countColors } from '../pattern/countColors.js';
-import { cellsIn, splitRegion, wholeRegion } from '../pattern/regions.js';
+import { cutCells } from '../pattern/reframe.js';
+import { splitRegion, wholeRegion } from '../pattern/regions.js';
 import { drawChart } from './drawChart.js';
 import { drawLegend, legendColumnWidth } from './drawLegend.js';
 import { drawOverview } from './drawOverview.js';
@@ -11,9 +12,9 @@ import { describeBeads, describeSpan, describeWhole, drawHeading, joinFacts } fr
 // The least texture size among phones; a gallery may fail to show anything larger.
 export const MAX_SIDE = 4096;
 // The smallest cell in which a four-character code still reads.
-const MIN_CELL = 26;
+const MIN_CELL = 24;
 const MAX_CELL = 56;
-const CHART_SIDE = 1800;
+const CHART_SIDE = 1750;
 const MIN_CONTENT_WIDTH = 900;
 const MARGIN = 48;
 const GUTTER = 40;
@@ -100,7 +101,7 @@ export function pictureSheets(pattern, options) {
 
   let count = 0;
   const parts = splitByBoard(pattern).map((region) => {
-    const own = countColors(cellsIn(pattern, region));
+    const own = countColors(cutCells(pattern, region));
     return { ...region, legend: own, number: own.length ? ++count : null };
   });
   const sheetOf = (part) => {

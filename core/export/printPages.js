@@ -2,7 +2,8 @@
 import { getPalette } from '../palettes/index.js';
 import { pegPitchMm, sizeInCm } from '../pattern/boards.js';
 import { countColors } from '../pattern/countColors.js';
-import { boardRegions, cellsIn, splitRegion } from '../pattern/regions.js';
+import { cutCells } from '../pattern/reframe.js';
+import { boardRegions, splitRegion } from '../pattern/regions.js';
 import { drawChart } from './drawChart.js';
 import { drawLegend, legendColumnWidth } from './drawLegend.js';
 import { drawOverview } from './drawOverview.js';
@@ -22,7 +23,7 @@ const TOP = MARGIN + TITLE_SIZE * 2.5;
 const GUTTER = 14;
 const HAIRLINE = 0.25;
 const GAP = 10;
-const LEGEND_ROW = 13.5;
+const LEGEND_ROW = 16;
 const MIN_LEGEND_ROWS = 3;
 const FOOTER = 36;
 const OVERVIEW_HEIGHT = 420;
@@ -56,7 +57,7 @@ function overviewOf(pattern, boards, room, options) {
 
 const withLegend = (pattern, region) => ({
   ...region,
-  legend: countColors(cellsIn(pattern, region)),
+  legend: countColors(cutCells(pattern, region)),
 });
 
 /** One chart for the board, or several even tiles where it is larger than the paper. */

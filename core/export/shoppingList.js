@@ -22,11 +22,14 @@ export function shoppingList(pattern, { counts = {}, wastePercent, choices = {} 
   for (const { bead, shortfall } of rows) {
     if (shortfall) lacking.set(bead, (lacking.get(bead) ?? 0) + shortfall);
   }
-  return [...lacking].map(([bead, count]) => ({
-    bead,
-    count,
-    grams: gramsOf(count, bead.palette),
-  }));
+  // In the order of the codes, as a shop lists them.
+  return [...lacking]
+    .sort(([a], [b]) => a.order - b.order)
+    .map(([bead, count]) => ({
+      bead,
+      count,
+      grams: gramsOf(count, bead.palette),
+    }));
 }
 
 const COLUMNS = ['brand', 'code', 'name', 'beads', 'grams', 'size'];

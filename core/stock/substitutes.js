@@ -1,15 +1,9 @@
 // Which bead in an inventory stands in for a pattern's color.
-import { colorDifference, createMatcher, hexToLab, hexToRgb } from '../color/index.js';
+import { createMatcher, hexToRgb } from '../color/index.js';
+import { differenceOf, rateMatch } from '../pattern/recolor.js';
 import { getBead } from './beads.js';
 
-// In CIEDE2000. Past 10, two beads side by side read as different colors, not as two shades.
-const POOR_DIFFERENCE = 10;
-
-const differenceOf = (a, b) => colorDifference(hexToLab(a.color.hex), hexToLab(b.color.hex));
-
-/** A clear bead has a white's hex value, so another finish is a poor match however near. */
-export const isPoorMatch = (wanted, bead) =>
-  wanted.color.finish !== bead.color.finish || differenceOf(wanted, bead) > POOR_DIFFERENCE;
+export const isPoorMatch = (wanted, bead) => rateMatch(wanted.color, bead.color) === 'different';
 
 export const beadsOfSize = (counts, palette) =>
   Object.keys(counts)
@@ -22,10 +16,8 @@ function createFinder(beads) {
   return ({ color: { hex, finish } }) => {
     if (!matchers.has(finish)) {
       const alike = beads.filter((bead) => bead.color.finish === finish);
-      const candidates = (alike.length ? alike : beads).map((bead) => ({
-        hex: bead.color.hex,
-        bead,
-      }));
+      const byHex = new Map((alike.length ? alike : beads).map((bead) => [bead.color.hex, bead]));
+      const candidates = [...byHex].map(([own, bead]) => ({ hex: own, bead }));
       matchers.set(finish, createMatcher(candidates));
     }
     return matchers.get(finish)(hexToRgb(hex)).bead;
@@ -44,7 +36,8 @@ export function chooseBeads(wanted, counts) {
   const others = sameSize.filter((bead) => bead.palette !== palette && counts[bead.key] > 0);
   if (!others.length) return wanted;
   const keepsPalette = sameSize.some((bead) => bead.palette === palette);
-  const nearest = createFinder(others);
+  // Several brands share color values, and of those the last, with the most beads, is used.
+  const nearest = createFinder(others.sort((a, b) => counts[a.key] - counts[b.key]));
   return wanted.map((bead) => {
     if (bead.key in counts) return bead;
     const match = nearest(bead);
@@ -58,7 +51,7 @@ export const rankSubstitutes = (wanted, counts) =>
     .filter((bead) => bead !== wanted && counts[bead.key] > 0)
     .map((bead) => ({
       bead,
-      difference: differenceOf(wanted, bead),
+      difference: differenceOf(wanted.color, bead.color),
       isPoor: isPoorMatch(wanted, bead),
     }))
     .sort((a, b) => a.isPoor - b.isPoor || a.difference - b.difference);
