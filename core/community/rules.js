@@ -1,4 +1,7 @@
 // What people may post in the community, checked alike by the forms and the server.
+import { EMPTY } from '../pattern/limits.js';
+import { Problem } from '../Problem.js';
+import { fromSnapshot, readSnapshot } from '../share/snapshot.js';
 import { readText } from '../text/readText.js';
 
 export const MAX_CAPTION_LENGTH = 500;
@@ -8,6 +11,14 @@ export const MAX_STATEMENT_LENGTH = 1000;
 export const MAX_PINNED_WORKS = 6;
 
 export const REPORT_REASONS = ['spam', 'offensive', 'stolen', 'other'];
+
+export const hasBeads = ({ cells }) => cells.some((cell) => cell !== EMPTY);
+
+export function readWorkSnapshot(input) {
+  const snapshot = readSnapshot(input);
+  if (!hasBeads(fromSnapshot(snapshot))) throw new Problem('community.emptyPattern');
+  return snapshot;
+}
 
 export const readCaption = (typed) => readText(typed, { max: MAX_CAPTION_LENGTH, required: false });
 

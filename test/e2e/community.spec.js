@@ -59,6 +59,7 @@ test('check 8: liking twice raises the count by one and returns it, however quic
 });
 
 test('a reader who is signed out comments after signing in, then follows and imports', async ({
+  server,
   page,
   ann,
   mei,
@@ -74,7 +75,7 @@ test('a reader who is signed out comments after signing in, then follows and imp
   await expect(shownText(page, 'Use at most 500 characters.')).toBeVisible();
   await field(page, 'Add a comment').fill('So <b>green</b>');
   await tap(page, 'Send');
-  await signInByCode(page, ann.email);
+  await signInByCode(page, ann.email, server.url);
   await expect(shownText(page, 'So <b>green</b>')).toBeVisible();
   await expect(shownText(page, '1 comment')).toBeVisible();
   await expect(field(page, 'Add a comment')).toHaveValue('');
@@ -98,6 +99,7 @@ test('a reader who is signed out comments after signing in, then follows and imp
 });
 
 test('a pattern is published across a sign-in, its caption edited, and the work deleted', async ({
+  server,
   page,
   ann,
   mei,
@@ -119,7 +121,7 @@ test('a pattern is published across a sign-in, its caption edited, and the work 
   await expect(button(page, 'Change photo')).toBeVisible();
   await field(page, 'Caption').fill('Splash');
   await tap(page, 'Publish');
-  await signInByCode(page, ann.email);
+  await signInByCode(page, ann.email, server.url);
   await agree(page, 'Not now');
 
   await expect(shownText(page, 'The maker keeps this pattern private.')).toBeVisible();
@@ -181,6 +183,32 @@ test('scrolling reaches the oldest work while others post, and the tab fetches t
   await expect(shownText(page, 'Coaster 5')).toHaveCount(1);
   await openTab(page, 'Community');
   await expect(named(page, 'button', 'Newcomer')).toBeInViewport();
+});
+
+test('a long conversation loads backwards, a new comment comes into view, and the picture zooms', async ({
+  page,
+  ann,
+  mei,
+}) => {
+  const work = await publishSample(mei, 'sunset');
+  for (let number = 1; number <= 22; number++) {
+    await mei.api.post(`/works/${work.id}/comments`, { text: `Remark ${number}` });
+  }
+  await signIn(page, ann);
+  await openTab(page, 'Community');
+  await named(page, 'button', 'Mountain sunset').tap();
+  await tap(page, 'Show earlier comments');
+  await expect(shownText(page, 'Remark 1')).toBeVisible();
+  await field(page, 'Add a comment').fill('Last word');
+  await tap(page, 'Send');
+  await expect(shownText(page, '23 comments')).toBeAttached();
+  await expect(shownText(page, 'Last word')).toBeInViewport();
+
+  await tap(page, 'Enlarge the picture');
+  const width = async () => (await named(page, 'img', 'Mountain sunset').boundingBox()).width;
+  const whole = await width();
+  await page.mouse.dblclick(150, 400);
+  await expect.poll(width).toBeCloseTo(whole * 2.5, 0);
 });
 
 test('what was seen stays readable offline after a restart, and nothing typed is lost', async ({

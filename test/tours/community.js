@@ -12,6 +12,9 @@ async function browse({ page, t, open, shot }) {
   await shot('feed');
   await named(page, 'button', 'Lucky cat').tap();
   await shot('work');
+  await tap(page, t('community.work.enlarge'));
+  await shot('close-up');
+  await tap(page, t('common.back'));
   await tap(page, t('common.more'));
   await shot('work-menu');
   await tap(page, t('common.close'));

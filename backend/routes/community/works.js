@@ -2,8 +2,7 @@
 import { Router } from 'express';
 
 import { PAPERS } from '../../../core/community/framing.js';
-import { readCaption, readComment } from '../../../core/community/rules.js';
-import { readSnapshot } from '../../../core/share/snapshot.js';
+import { readCaption, readComment, readWorkSnapshot } from '../../../core/community/rules.js';
 import {
   body,
   field,
@@ -21,6 +20,12 @@ import { reads, writes } from './call.js';
 
 const workId = field.id(param('workId'));
 
+// Before the transaction, so that no database connection waits for the drawing.
+async function drawUnlessPhoto({ app, user, input }, _res, next) {
+  input.photoId ??= await works.drawWork(app.locals.context, user, input);
+  next();
+}
+
 export function workRoutes(context) {
   const router = Router();
 
@@ -32,12 +37,13 @@ export function workRoutes(context) {
     signedIn,
     limit(context, { name: 'works', max: 60, minutes: 60 }),
     validate(
-      field.read(body('snapshot'), readSnapshot),
+      field.read(body('snapshot'), readWorkSnapshot),
       field.readString(body('caption').optional(), readCaption),
       field.boolean(body('allowImport')),
       field.id(body('photoId').optional()),
       field.oneOf(body('paper').optional(), Object.keys(PAPERS)),
     ),
+    drawUnlessPhoto,
     writes(works.publishWork),
   );
   router.get('/works/:workId', validate(workId), reads(works.getWork));

@@ -25,24 +25,20 @@ export async function getWorkPattern({ db }, viewer, { workId }) {
   return snapshot;
 }
 
-async function choosePicture(ctx, author, pattern, { photoId, paper = DEFAULT_PAPER }) {
-  if (photoId) {
-    await requireOwnMedia(ctx, author.id, [photoId]);
-    return photoId;
-  }
-  const drawn = await renderPiece(pattern, { paper: PAPERS[paper] });
+/** Draws the pattern and keeps the picture as the author's. Gives its id. */
+export async function drawWork(ctx, author, { snapshot, paper = DEFAULT_PAPER }) {
+  const drawn = await renderPiece(fromSnapshot(snapshot), { paper: PAPERS[paper] });
   return (await storeMedia(ctx, author.id, drawn)).id;
 }
 
-export async function publishWork(ctx, author, { snapshot, caption = '', allowImport, ...look }) {
-  const pattern = fromSnapshot(snapshot);
-  const facts = workFacts(pattern);
-  const pictureId = await choosePicture(ctx, author, pattern, look);
+export async function publishWork(ctx, author, { snapshot, caption = '', allowImport, photoId }) {
+  await requireOwnMedia(ctx, author.id, [photoId]);
+  const facts = workFacts(fromSnapshot(snapshot));
   const kept = allowImport ? snapshot : null;
   const { id } = await ctx.db.one(
     `INSERT INTO works (author_id, picture_id, title, caption, facts, snapshot, created_at)
      VALUES ($1, $2, $3, $4, $5, $6, $7) RETURNING id`,
-    [author.id, pictureId, snapshot.title, caption, facts, kept, ctx.clock.now()],
+    [author.id, photoId, snapshot.title, caption, facts, kept, ctx.clock.now()],
   );
   return getWork(ctx, author, { workId: id });
 }

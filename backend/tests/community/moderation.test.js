@@ -70,6 +70,19 @@ test('a hidden comment leaves the list and the count, also if its author then de
   expect((await ok(ben.get(`/works/${work.id}`))).commentCount).toBe(1);
 });
 
+test('a hidden request leaves the board', async () => {
+  const request = await server.context.db.one(
+    `INSERT INTO requests (client_id, title, description, width_beads, budget_fen, deadline, created_at)
+     VALUES ($1, 'Loans', 'Call me', 29, 5000, '2999-01-01', now()) RETURNING id`,
+    [ben.id],
+  );
+  await report(ann, 'request', request).expect(204);
+  expect(await queued(request)).toMatchObject([{ title: 'Loans', author: { id: ben.id } }]);
+  expect(await idsAt(ann, '/requests')).toEqual([request.id]);
+  await review('request', request, 'hidden').expect(204);
+  expect(await idsAt(ann, '/requests')).toEqual([]);
+});
+
 test('a hidden profile loses its name and bio', async () => {
   const spammer = await server.makeUser({ displayName: 'Cheap watches', bio: 'Visit my shop' });
   await report(ann, 'profile', spammer).expect(204);

@@ -4,8 +4,7 @@ import { addComment } from '../../../backend/services/community/comments.js';
 import { setLike } from '../../../backend/services/community/likes.js';
 import { setFollowed } from '../../../backend/services/community/relations.js';
 import { fileReport } from '../../../backend/services/community/reports.js';
-import { publishWork, setPinned } from '../../../backend/services/community/works.js';
-import { inTransaction } from '../../../backend/database/inTransaction.js';
+import { drawWork, publishWork, setPinned } from '../../../backend/services/community/works.js';
 import { storeMedia } from '../../../backend/services/media/index.js';
 import { before } from '../../../backend/time.js';
 import { toSnapshot } from '../../../core/share/snapshot.js';
@@ -44,10 +43,17 @@ async function dressProfile(ctx, name, { id }) {
   ]);
 }
 
-async function post(ctx, people, crowd, { piece, by, hoursAgo, fans, talk = [], ...fields }) {
-  const snapshot = toSnapshot(samplePattern(piece));
-  const { id: workId } = await publishWork(earlier(ctx, hoursAgo), people[by], {
+async function prepare(ctx, people, { paper, ...entry }) {
+  const snapshot = toSnapshot(samplePattern(entry.piece));
+  return {
+    ...entry,
     snapshot,
+    photoId: await drawWork(ctx, people[entry.by], { snapshot, paper }),
+  };
+}
+
+async function post(ctx, people, crowd, { piece, by, hoursAgo, fans, talk = [], ...fields }) {
+  const { id: workId } = await publishWork(earlier(ctx, hoursAgo), people[by], {
     allowImport: true,
     ...fields,
   });
@@ -88,11 +94,10 @@ async function seed(ctx, people) {
       await setFollowed(ctx, fan, { userId, followed: true });
     }
   }
+  const entries = await Promise.all(POSTS.map((entry) => prepare(ctx, people, entry)));
   const workIds = [];
-  for (const each of POSTS) workIds.push(await post(ctx, people, crowd, each));
+  for (const entry of entries) workIds.push(await post(ctx, people, crowd, entry));
   await giveOperatorWork(ctx, people, workIds[0]);
 }
 
-export const communityDev = {
-  seed: (context, people) => inTransaction(context, (ctx) => seed(ctx, people)),
-};
+export const communityDev = { seed };

@@ -5,6 +5,7 @@ import { FeedbackInboxScreen } from '../../screens/admin/FeedbackInboxScreen.js'
 import { ReportsScreen } from '../../screens/admin/ReportsScreen.js';
 import { ApplyAsArtistScreen } from '../../screens/community/ApplyAsArtistScreen.js';
 import { ChooseWorkScreen } from '../../screens/community/ChooseWorkScreen.js';
+import { CloseUpScreen } from '../../screens/community/CloseUpScreen.js';
 import { EditCaptionScreen } from '../../screens/community/EditCaptionScreen.js';
 import { BlockedPeopleScreen, PeopleScreen } from '../../screens/community/PeopleScreen.js';
 import { ProfileScreen } from '../../screens/community/ProfileScreen/index.js';
@@ -16,6 +17,7 @@ export const communityRoutes = {
   ChooseWork: ChooseWorkScreen,
   Publish: PublishScreen,
   Work: WorkScreen,
+  CloseUp: CloseUpScreen,
   EditCaption: EditCaptionScreen,
   Report: ReportScreen,
   Profile: ProfileScreen,

@@ -37,6 +37,7 @@ export async function deleteWork(work) {
 export async function addComment(workId, text) {
   const comment = await communityApi.addComment(workId, text);
   putFirst(commentsQuery(workId).queryKey, comment);
+  refresh('comments', workId);
   refresh('work', workId);
   return comment;
 }

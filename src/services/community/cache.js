@@ -29,7 +29,7 @@ function changeAnswers(queryKey, change) {
 }
 
 /** `change` gives each matching work, comment or person anew, or null to take it out. */
-function changeEverywhere(matches, change) {
+export function changeEverywhere(matches, change) {
   const changeList = (list) =>
     list.flatMap((item) => (matches(item) ? (change(item) ?? []) : item));
   changeAnswers(communityKey(), (answer) => {

@@ -1,7 +1,7 @@
 // What the community's screens ask the server, as options for `useQuery` and `usePagedQuery`.
 import { communityApi } from '../api/communityApi.js';
 import { moderationApi } from '../api/moderationApi.js';
-import { communityKey, dropEverywhere, updateEverywhere } from './cache.js';
+import { changeEverywhere, communityKey, dropEverywhere } from './cache.js';
 
 /** What is gone is cached as null, and leaves the lists too, so that it cannot be read offline. */
 const orGone = (id) => (error) => {
@@ -15,9 +15,16 @@ export const feedQuery = (name) => ({
   fetchPage: communityApi.feed(name),
 });
 
+// A copy that disagrees about the reader's own like may be newer, and keeps its count.
+const shareCounts = ({ id, liked, likeCount, commentCount }) =>
+  changeEverywhere(
+    (item) => item.id === id,
+    (copy) => ({ ...copy, commentCount, ...(copy.liked === liked && { likeCount }) }),
+  );
+
 async function fetchWork(workId) {
   const work = await communityApi.work(workId).catch(orGone(workId));
-  if (work) updateEverywhere(workId, { commentCount: work.commentCount });
+  if (work) shareCounts(work);
   return work;
 }
 

@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EMPTY } from '../../../../core/pattern/limits.js';
+import { hasBeads } from '../../../../core/community/rules.js';
 import { OfflineBanner } from '../../../components/Banner.js';
 import { Button } from '../../../components/Button.js';
 import { Card } from '../../../components/Card.js';
@@ -63,7 +63,7 @@ export function PublishScreen({ route }) {
   const { t } = useTranslation();
   // Kept as first opened: signing in half-way switches to the account's own patterns.
   const [{ pattern, error }] = useState(usePattern(route.params.patternId));
-  if (pattern?.cells.some((cell) => cell !== EMPTY)) return <PublishForm pattern={pattern} />;
+  if (pattern && hasBeads(pattern)) return <PublishForm pattern={pattern} />;
   return (
     <Screen title={t('community.publish.action')}>
       {error ? (

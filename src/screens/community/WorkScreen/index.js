@@ -44,6 +44,8 @@ export function WorkScreen({ route }) {
   const work = query.data;
   if (!work) return <MissingScreen query={query} title={t('community.work.title')} />;
 
+  // The work's own count includes comments that a block hides from this reader.
+  const count = comments.data && !comments.hasNextPage ? conversation.length : work.commentCount;
   const header = (
     <>
       {!comments.data && <QueryOfflineBanner query={query} />}
@@ -52,7 +54,7 @@ export function WorkScreen({ route }) {
         <WorkStory work={work} />
       </Card>
       <SectionTitle style={styles.commentsTitle}>
-        {t('community.comments.count', { count: work.commentCount })}
+        {t('community.comments.count', { count })}
       </SectionTitle>
       {comments.hasNextPage && (
         <Button

@@ -8,13 +8,13 @@ import { Banner } from '../../../../components/Banner.js';
 import { Card } from '../../../../components/Card.js';
 import { SectionTitle } from '../../../../components/ListRow.js';
 import { Text } from '../../../../components/Text.js';
+import { useIsWide } from '../../../../hooks/useIsWide.js';
 import { GUTTER, space } from '../../../../theme/index.js';
 import { WorkTile } from '../../components/WorkTile.js';
 
-const PICTURE_HEIGHT = 150;
-
 export function Portfolio({ works, isOwn }) {
   const { t } = useTranslation();
+  const pictureHeight = useIsWide() ? 280 : 170;
   if (works.length === 0) {
     return (
       isOwn && (
@@ -36,7 +36,7 @@ export function Portfolio({ works, isOwn }) {
         contentContainerStyle={styles.row}
       >
         {works.map((work) => (
-          <Card key={work.id} flush style={{ width: PICTURE_HEIGHT * cardAspect(work.picture) }}>
+          <Card key={work.id} flush style={{ width: pictureHeight * cardAspect(work.picture) }}>
             <WorkTile work={work}>
               <Text variant="label" numberOfLines={1} style={styles.title}>
                 {work.title}

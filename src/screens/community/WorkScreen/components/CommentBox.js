@@ -4,44 +4,30 @@ import { StyleSheet } from 'react-native';
 
 import { MAX_COMMENT_LENGTH } from '../../../../../core/community/rules.js';
 import { countCharacters } from '../../../../../core/text/countCharacters.js';
-import { Field } from '../../../../components/Field.js';
-import { IconButton } from '../../../../components/IconButton.js';
-import { Row } from '../../../../components/Row.js';
+import { FieldFrame } from '../../../../components/Field.js';
+import { MessageBar } from '../../../../components/MessageBar.js';
 import { GUTTER, space } from '../../../../theme/index.js';
 
 const COUNT_FROM = MAX_COMMENT_LENGTH * 0.8;
 
-export function CommentBox({ field, busy, onSend }) {
+export function CommentBox({ field: { error, ...input }, busy, onSend }) {
   const { t } = useTranslation();
-  const length = countCharacters(field.value.trim());
+  const length = countCharacters(input.value.trim());
   return (
-    <Row style={styles.box}>
-      <Field
-        hideLabel
+    <FieldFrame
+      hint={length >= COUNT_FROM && `${length} / ${MAX_COMMENT_LENGTH}`}
+      error={error}
+      style={styles.box}
+    >
+      <MessageBar
         label={t('community.comments.add')}
-        placeholder={t('community.comments.add')}
-        hint={length >= COUNT_FROM && `${length} / ${MAX_COMMENT_LENGTH}`}
-        enterKeyHint="send"
-        onSubmitEditing={length > 0 ? onSend : undefined}
         readOnly={busy}
-        style={styles.field}
-        {...field}
+        canSend={length > 0 && !busy}
+        onSend={onSend}
+        {...input}
       />
-      <IconButton
-        selected
-        aria-selected={undefined}
-        icon="arrow-up"
-        label={t('common.send')}
-        disabled={busy || length === 0}
-        onPress={onSend}
-        style={styles.send}
-      />
-    </Row>
+    </FieldFrame>
   );
 }
 
-const styles = StyleSheet.create({
-  box: { alignItems: 'flex-start', paddingHorizontal: GUTTER, paddingVertical: space.sm },
-  field: { flex: 1 },
-  send: { marginTop: 2 },
-});
+const styles = StyleSheet.create({ box: { paddingHorizontal: GUTTER, paddingVertical: space.sm } });
