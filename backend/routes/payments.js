@@ -17,9 +17,16 @@ import {
 import { readBalances } from '../services/payments/ledger.js';
 import { payablesOf } from '../services/payments/payables.js';
 import { checkPayment } from '../services/payments/queryTrades.js';
+import { settleByHand } from '../services/payments/sendTransfers.js';
 import { applyNotification, startPayment } from '../services/payments/trades.js';
 import { listFailedTransfers } from '../services/payments/transferLists.js';
 import { retryTransfer } from '../services/payments/transferQueue.js';
+
+const onTransfer = (act) => [
+  operatorOnly,
+  validate(field.id(param('transferId'))),
+  write((ctx, { input }) => act(ctx, input.transferId)),
+];
 
 export function paymentRoutes(context) {
   const router = Router();
@@ -62,12 +69,8 @@ export function paymentRoutes(context) {
     respond((ctx, { input }) => listFailedTransfers(ctx, input)),
   );
 
-  router.post(
-    '/admin/transfers/:transferId/retry',
-    operatorOnly,
-    validate(field.id(param('transferId'))),
-    write((ctx, { input }) => retryTransfer(ctx, input.transferId)),
-  );
+  router.post('/admin/transfers/:transferId/retry', onTransfer(retryTransfer));
+  router.post('/admin/transfers/:transferId/settle', onTransfer(settleByHand));
 
   return router;
 }

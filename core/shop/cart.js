@@ -15,21 +15,25 @@ export const totalOf = (lines) =>
 export const mostOf = (product) => Math.min(product.stock, MAX_QUANTITY);
 
 /**
- * Sets each line, as the buyer last saw it, against today's products. A product that is no longer
- * sold is simply missing from `products`. `offer` is what can be bought instead, or null.
+ * Sets a line, as the buyer last saw it, against its product today, which is missing if it is no
+ * longer sold. `offer` is what can be bought now, or null.
  */
+export function reviewLine(line, product) {
+  if (!product) return { offer: null, changes: ['withdrawn'] };
+  if (product.stock === 0) return { offer: null, changes: ['soldOut'] };
+  const offer = lineFor(product, Math.min(line.quantity, product.stock));
+  const changes = [
+    offer.priceFen !== line.priceFen && 'price',
+    offer.quantity < line.quantity && 'fewer',
+  ];
+  return { offer, changes: changes.filter(Boolean) };
+}
+
 export function reviewCart(lines, products) {
   const byId = new Map(products.map((product) => [product.id, product]));
   return lines.map((line) => {
     const product = byId.get(line.productId);
-    if (!product) return { line, product, offer: null, changes: ['withdrawn'] };
-    if (product.stock === 0) return { line, product, offer: null, changes: ['soldOut'] };
-    const offer = lineFor(product, Math.min(line.quantity, product.stock));
-    const changes = [
-      offer.priceFen !== line.priceFen && 'price',
-      offer.quantity < line.quantity && 'fewer',
-    ].filter(Boolean);
-    return { line, product, offer, changes };
+    return { line, product, ...reviewLine(line, product) };
   });
 }
 

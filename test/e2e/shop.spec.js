@@ -128,6 +128,8 @@ test('a price or stock that changes at checkout is shown before anything is orde
 
   await tap(page, 'Pay ¥14.00 with Alipay');
   await answerAlipay(page, 'Cancel');
+  await tap(page, 'Back');
+  await tap(page, 'View order');
   await tap(page, 'Cancel order');
   await answerDialog(page, 'Cancel order');
   await tap(page, 'Buy again');

@@ -49,7 +49,7 @@ async function shopping({ page, t, open, shot }, { ann, operator }) {
 async function running({ page, t, open, shot }, { operator }) {
   await signIn(page, operator, { open });
   await openTab(page, t('common.tabs.me'));
-  await shownText(page, t('admin.title')).tap();
+  await shownText(page, t('account.admin')).tap();
   await shownText(page, t('shop.admin.products')).tap();
   await shot('admin-products');
   await shownText(page, (await operator.api.get('/products')).items[0].title).tap();

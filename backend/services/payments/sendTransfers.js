@@ -1,5 +1,6 @@
 // The job that asks Alipay for the refunds and payouts that are owed, and books what it answers.
 import { inTransaction } from '../../database/inTransaction.js';
+import { notFound, Refusal } from '../../Refusal.js';
 import { moveFunds } from './ledger.js';
 import { sweepDue } from './sweepDue.js';
 import { addressPayouts } from './transferQueue.js';
@@ -37,6 +38,14 @@ const markFailed = ({ db }, { id, attempt }, reason) =>
      WHERE id = $1 AND attempt = $2 AND status = 'pending'`,
     [id, attempt, reason],
   );
+
+/** Books a failed transfer that the operator has paid some other way, as for a very old order. */
+export async function settleByHand(ctx, id) {
+  const transfer = await ctx.db.one('SELECT * FROM transfers WHERE id = $1 FOR UPDATE', [id]);
+  if (!transfer) throw notFound();
+  if (transfer.status !== 'failed') throw new Refusal(409, 'payments.notFailed');
+  await markSent(ctx, transfer);
+}
 
 export async function sendTransfers(ctx) {
   // Catches a payout that was released just as its maker saved an account.

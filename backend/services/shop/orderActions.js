@@ -3,7 +3,6 @@ import { actionsFor } from '../../../core/shop/orders.js';
 import { inTransaction } from '../../database/inTransaction.js';
 import { notFound, Refusal } from '../../Refusal.js';
 import { keepAsSale, refundPayer } from '../payments/funds.js';
-import { getOrder } from './orderViews.js';
 import { lockProducts } from './products.js';
 
 export const payableOf = (order) => ({ kind: 'order', id: order.id });
@@ -70,7 +69,10 @@ const EFFECTS = {
   },
 };
 
-/** Takes an action as the operator or, given a `buyerId`, as that buyer. */
+/**
+ * Takes an action as the operator or, given a `buyerId`, as that buyer. It gives nothing back: an
+ * answer is stored for retries, and the address in it would outlive its buyer's account.
+ */
 export const actOnOrder = (context, action, { orderId, ...details }, buyerId = null) =>
   inTransaction(context, async (ctx) => {
     const order = await lockOrder(ctx, orderId);
@@ -79,7 +81,6 @@ export const actOnOrder = (context, action, { orderId, ...details }, buyerId = n
       throw new Refusal(409, 'shop.orderMoved', { status: order.status });
     }
     await EFFECTS[action](ctx, order, details);
-    return getOrder(ctx, orderId);
   });
 
 /** Does what the buyer left undone, unless the order has moved on meanwhile. */

@@ -18,5 +18,6 @@ export const paymentsAccess = {
     'GET /admin/balances': OPERATOR,
     'GET /admin/transfers': OPERATOR,
     'POST /admin/transfers/:transferId/retry': OPERATOR,
+    'POST /admin/transfers/:transferId/settle': OPERATOR,
   },
 };

@@ -101,7 +101,7 @@ describe('a notification', () => {
     const paid = alipay.notification(trade);
     await alipay.notify(trade, paid);
     const operator = await server.makeUser({ isOperator: true });
-    await operator.post(`/admin/orders/${order.id}/refund`).expect(200);
+    await operator.post(`/admin/orders/${order.id}/refund`).expect(204);
     await server.runJobs();
 
     expect(await alipay.notify(trade)).toBe('success');
@@ -162,7 +162,7 @@ describe('money for a cancelled order', () => {
 
   test('is refunded', async () => {
     const order = await placeOrder(server);
-    await order.buyer.post(`/orders/${order.id}/cancel`).expect(200);
+    await order.buyer.post(`/orders/${order.id}/cancel`).expect(204);
     expect(await server.standIns.payments.pay(order.orderString)).toBe('success');
     expect(await check(order)).toBe('returned');
     await server.runJobs();
@@ -183,7 +183,7 @@ describe('money for a cancelled order', () => {
   test('is not taken once the open trade is closed', async () => {
     const order = await placeOrder(server);
     alipay.openCashier(order.orderString);
-    await order.buyer.post(`/orders/${order.id}/cancel`).expect(200);
+    await order.buyer.post(`/orders/${order.id}/cancel`).expect(204);
     await letTimePass(server, { minutes: 1 });
     expect(() => alipay.charge(order.orderString)).toThrow('ACQ.TRADE_HAS_CLOSE');
   });

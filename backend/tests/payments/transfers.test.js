@@ -153,6 +153,21 @@ test('a refused refund waits for the operator’s retry', async () => {
   expect((await transfer()).status).toBe('sent');
 });
 
+test('only a refund that Alipay has refused can be marked as paid by hand', async () => {
+  await within(refundPayer, payable);
+  const settle = async () =>
+    (await operator.post(`/admin/transfers/${(await transfer()).id}/settle`)).status;
+  expect(await settle()).toBe(409);
+
+  interfereWith(REFUND, decline('ACQ.TRADE_HAS_FINISHED'));
+  await server.runJobs();
+  alipay.books.balanceFen -= PRICE;
+  expect([await settle(), await settle()]).toEqual([204, 409]);
+  alipay.intercept();
+  await retry();
+  expect(alipay.books.trades[tradeId].refunds).toEqual({});
+});
+
 test('no account closes while money is held or owed, and none leaves its Alipay login', async () => {
   await expect(within(closePaymentsAccount, payer.id)).rejects.toThrow('payments.moneyHeld');
   await release();

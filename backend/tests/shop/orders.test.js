@@ -67,6 +67,15 @@ describe('checkout', () => {
     expect(await faultIn({ ...cartOf([product]), address: 'here' })).toBe('address.name');
   });
 
+  test('takes an address with half an emoji in it', async () => {
+    const cart = {
+      ...cartOf([await makeProduct(server)]),
+      address: { ...ADDRESS, name: 'Ann\ud83d' },
+    };
+    const { body } = await (await server.makeUser()).post('/checkout', cart).expect(200);
+    expect(body.address.name).toMatch(/^Ann/);
+  });
+
   test('sent twice with one key makes one order', async () => {
     const product = await makeProduct(server);
     const buyer = await server.makeUser();
@@ -105,10 +114,11 @@ test('a paid order is shipped, has its tracking corrected, and is received', asy
   await asBuyer(order, 'receipt').expect(409);
   expect(await idsAt(operator, '/admin/orders?filter=paid')).toContain(order.id);
 
-  const { shippedAt } = (await ship(order).expect(200)).body;
-  await ship(order, { number: 'ｙｔ 7654-3210' }).expect(200);
-  const { body } = await asBuyer(order, 'receipt').expect(200);
-  expect(body).toMatchObject({
+  await ship(order).expect(204);
+  const { shippedAt } = await order.read();
+  await ship(order, { number: 'ｙｔ 7654-3210' }).expect(204);
+  await asBuyer(order, 'receipt').expect(204);
+  expect(await order.read()).toMatchObject({
     status: 'delivered',
     shippedAt,
     tracking: { number: 'YT76543210' },
@@ -118,7 +128,7 @@ test('a paid order is shipped, has its tracking corrected, and is received', asy
 test('a shipped order counts as delivered after 10 days, unless a refund is asked', async () => {
   const [quiet, unhappy] = [await placePaidOrder(server), await placePaidOrder(server)];
   await Promise.all([ship(quiet), ship(unhappy)]);
-  await asBuyer(unhappy, 'refund-request', { note: 'Nothing came' }).expect(200);
+  await asBuyer(unhappy, 'refund-request', { note: 'Nothing came' }).expect(204);
   await letTimePass(server, { days: 9 });
   expect((await quiet.read()).status).toBe('shipped');
   await letTimePass(server, { days: 1 });
@@ -126,7 +136,7 @@ test('a shipped order counts as delivered after 10 days, unless a refund is aske
   expect((await unhappy.read()).status).toBe('shipped');
 
   expect(await idsAt(operator, '/admin/orders?filter=refund_asked')).toEqual([unhappy.id]);
-  await asOperator(unhappy, 'decline-refund', { note: 'It was signed for' }).expect(200);
+  await asOperator(unhappy, 'decline-refund', { note: 'It was signed for' }).expect(204);
   expect(await unhappy.read()).toMatchObject({
     refundState: 'declined',
     refundReply: 'It was signed for',
@@ -136,8 +146,8 @@ test('a shipped order counts as delivered after 10 days, unless a refund is aske
 test('a refund restores stock only if the goods never left', async () => {
   const [waiting, received] = [await placePaidOrder(server), await placePaidOrder(server)];
   await ship(received);
-  await asBuyer(received, 'receipt').expect(200);
-  for (const order of [waiting, received]) await asOperator(order, 'refund').expect(200);
+  await asBuyer(received, 'receipt').expect(204);
+  for (const order of [waiting, received]) await asOperator(order, 'refund').expect(204);
   await server.runJobs();
   expect(await stockOf(server, waiting.product)).toBe(10);
   expect(await stockOf(server, received.product)).toBe(8);
@@ -151,7 +161,7 @@ describe('deleting an account', () => {
   test('is refused while an order is on its way or a refund is owed', async () => {
     const order = await placePaidOrder(server);
     expect(await refusalFor(order)).toBe('shop.orderOpen');
-    await asOperator(order, 'refund').expect(200);
+    await asOperator(order, 'refund').expect(204);
     expect(await refusalFor(order)).toBe('payments.refundOwed');
     await server.runJobs();
     await order.buyer.delete('/account').expect(204);

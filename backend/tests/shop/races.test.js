@@ -112,7 +112,7 @@ test('a buyer’s confirmation racing the operator’s refund ends refunded, onc
   const product = await makeProduct(server, { stock: 20 });
   const orders = await many(10, async () => {
     const order = await placePaidOrder(server, { product });
-    await operator.post(`/admin/orders/${order.id}/ship`, { tracking: TRACKING }).expect(200);
+    await operator.post(`/admin/orders/${order.id}/ship`, { tracking: TRACKING }).expect(204);
     await Promise.all([
       order.buyer.post(`/orders/${order.id}/receipt`),
       operator.post(`/admin/orders/${order.id}/refund`),
@@ -152,7 +152,7 @@ test('a server killed while booking a payment leaves no trace, and the next one 
 test('a server killed after Alipay has refunded does not refund again', async () => {
   const order = await placePaidOrder(server);
   const operator = await server.makeUser({ isOperator: true });
-  await operator.post(`/admin/orders/${order.id}/refund`).expect(200);
+  await operator.post(`/admin/orders/${order.id}/refund`).expect(204);
   const balanceAfter = alipay.books.balanceFen - order.totalFen;
 
   const killed = new Promise((resolve) =>

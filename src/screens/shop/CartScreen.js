@@ -1,7 +1,8 @@
 // The cart: quantities, what has changed in the shop since, and the way to checkout.
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { mostOf } from '../../../core/shop/cart.js';
+import { mostOf, reviewLine } from '../../../core/shop/cart.js';
 import { Button } from '../../components/Button.js';
 import { IconButton } from '../../components/IconButton.js';
 import { Section } from '../../components/ListRow.js';
@@ -16,10 +17,13 @@ import { showToast } from '../../stores/toastStore.js';
 import { LineRow } from './components/LineRow.js';
 import { ReviewNotices } from './components/ReviewNotices.js';
 import { Total } from './components/Total.js';
+import { UnpaidBanner } from './components/UnpaidBanner.js';
 import { useBrowseAction } from './useBrowseAction.js';
 import { useReviewedLines } from './useReviewedLines.js';
 
-function CartLine({ line, product, offer, changes }) {
+// Memoized, so that a tap in a long cart redraws one line.
+const CartLine = memo(function CartLine({ line, product }) {
+  const { offer, changes } = reviewLine(line, product);
   const navigation = useNavigation();
   const { t } = useTranslation();
   const [undo] = useAction(() => returnToCart([line]));
@@ -53,7 +57,7 @@ function CartLine({ line, product, offer, changes }) {
   );
   const open = () => navigation.navigate('Product', { productId: line.productId });
   return <LineRow line={line} offer={offer} changes={changes} controls={controls} onOpen={open} />;
-}
+});
 
 export function CartScreen({ navigation }) {
   const { t } = useTranslation();
@@ -90,10 +94,11 @@ export function CartScreen({ navigation }) {
   );
   return (
     <Screen scroll width="form" title={t('shop.cart.title')} footer={footer}>
+      <UnpaidBanner />
       <ReviewNotices query={query} reviews={reviews} />
       <Section>
-        {reviews.map((review) => (
-          <CartLine key={review.line.productId} {...review} />
+        {reviews.map(({ line, product }) => (
+          <CartLine key={line.productId} line={line} product={product} />
         ))}
       </Section>
     </Screen>

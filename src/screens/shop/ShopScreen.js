@@ -18,6 +18,7 @@ import { GUTTER } from '../../theme/index.js';
 import { CartButton } from './components/CartButton.js';
 import { CategoryPicker } from './components/CategoryPicker.js';
 import { ProductCard } from './components/ProductCard.js';
+import { UnpaidBanner } from './components/UnpaidBanner.js';
 import { productQuery, productsQuery } from './shopQueries.js';
 import { useProductSearch } from './useProductSearch.js';
 
@@ -51,6 +52,7 @@ export function ShopScreen({ navigation }) {
   const header = (
     <>
       <QueryOfflineBanner query={query} />
+      <UnpaidBanner />
       <View style={[styles.filters, isWide && styles.inOneLine]}>
         <View style={isWide && styles.half}>{field}</View>
         <View style={isWide && styles.half}>

@@ -10,12 +10,10 @@ import { useAction } from '../../../hooks/useAction.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { usePay } from '../../../hooks/usePay.js';
 import { useSheet } from '../../../hooks/useSheet.js';
-import { queryClient } from '../../../services/api/queryClient.js';
 import { shopApi } from '../../../services/api/shopApi.js';
 import { feelSuccess } from '../../../services/haptics.js';
 import { returnToCart } from '../../../stores/cartStore.js';
 import { confirm } from '../../../stores/dialogStore.js';
-import { orderQuery } from '../shopQueries.js';
 
 const MAIN_ACTION = {
   buyer: {
@@ -46,16 +44,8 @@ export function useOrderActions({ data: order, refetch }, role, payAtOnce) {
   }, [payAtOnce]);
 
   async function send(action, details) {
-    const { queryKey } = orderQuery(order.id);
-    try {
-      const changed = await shopApi[action](order.id, details);
-      await queryClient.cancelQueries({ queryKey });
-      queryClient.setQueryData(queryKey, changed);
-      feelSuccess();
-    } catch (error) {
-      if (error.code === 'shop.orderMoved') await refetch();
-      throw error;
-    }
+    await shopApi[action](order.id, details).finally(() => refetch());
+    feelSuccess();
   }
 
   const [sendIfSure, sending] = useAction(async (action, destructive) => {

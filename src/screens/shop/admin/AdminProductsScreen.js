@@ -19,7 +19,7 @@ function ProductRow({ product: { title, images, priceFen, stock, active }, onOpe
   const { t } = useTranslation();
   return (
     <Card onPress={onOpen} style={styles.row}>
-      <ProductPicture isPrivate url={images[0]} size={56} faded={!active} />
+      <ProductPicture isPrivate={!active} url={images[0]} size={56} faded={!active} />
       <Fill style={styles.words}>
         <Text variant="label">{title}</Text>
         <Row wrap>

@@ -15,6 +15,7 @@ import { useAction } from '../../../hooks/useAction.js';
 import { useFormat } from '../../../hooks/useFormat.js';
 import { usePagedQuery } from '../../../hooks/usePagedQuery.js';
 import { paymentsApi } from '../../../services/api/paymentsApi.js';
+import { confirm } from '../../../stores/dialogStore.js';
 import { showToast } from '../../../stores/toastStore.js';
 import { balancesQuery, failedTransfersQuery } from '../shopQueries.js';
 
@@ -46,16 +47,24 @@ function Balances({ balances: { alipayFen, ...parts } }) {
   );
 }
 
-function FailedTransfer({ transfer, onRetried }) {
+function FailedTransfer({ transfer, onChanged }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { id, type, recipient, payee, amountFen, failure, alipayNumber, createdAt } = transfer;
   const [retry, busy] = useAction(async () => {
     await paymentsApi.retryTransfer(id);
     showToast(t('payments.admin.retrying'));
-    await onRetried();
+    await onChanged();
   });
   const name = recipient.deleted ? t('account.deletedPerson') : recipient.displayName;
+  const [settle] = useAction(async () => {
+    const isSure = await confirm({
+      title: t('payments.admin.settleTitle', { name, amount: format.money(amountFen) }),
+      message: t('payments.admin.settleHint'),
+      confirmLabel: t('payments.admin.settle'),
+    });
+    if (isSure) await paymentsApi.settleTransfer(id).finally(onChanged);
+  });
   const facts = [
     payee ? `${payee.name} · ${payee.login}` : t('shop.order.paymentId', { number: alipayNumber }),
     `${format.dateTime(createdAt)} · ${failure}`,
@@ -73,6 +82,9 @@ function FailedTransfer({ transfer, onRetried }) {
         {facts.join('\n')}
       </Text>
       <Button compact icon="refresh" label={t('common.retry')} busy={busy} onPress={retry} />
+      {transfer.status === 'failed' && (
+        <Button compact variant="plain" label={t('payments.admin.settle')} onPress={settle} />
+      )}
     </Card>
   );
 }
@@ -84,6 +96,7 @@ export function MoneyScreen() {
   const { t } = useTranslation();
   const balances = useQuery({ ...balancesQuery, ...WATCHED });
   const failures = usePagedQuery({ ...failedTransfersQuery, ...WATCHED });
+  const refresh = () => Promise.all([balances.refetch(), failures.refetch()]);
   const header = balances.data && (
     <>
       <Balances balances={balances.data} />
@@ -100,7 +113,7 @@ export function MoneyScreen() {
           title: t('payments.admin.noFailures'),
           message: t('payments.admin.noFailuresHint'),
         }}
-        renderItem={({ item }) => <FailedTransfer transfer={item} onRetried={failures.refetch} />}
+        renderItem={({ item }) => <FailedTransfer transfer={item} onChanged={refresh} />}
       />
     </Screen>
   );

@@ -8,6 +8,7 @@ import { Badge } from '../../../components/Badge.js';
 import { Card } from '../../../components/Card.js';
 import { ChipGroup } from '../../../components/Chip.js';
 import { Price } from '../../../components/commerce/Price.js';
+import { Icon } from '../../../components/Icon.js';
 import { PagedList } from '../../../components/PagedList.js';
 import { Fill, Row } from '../../../components/Row.js';
 import { Text } from '../../../components/Text.js';
@@ -18,7 +19,7 @@ import { GUTTER, space } from '../../../theme/index.js';
 import { STATUS_LOOKS } from '../orderLooks.js';
 import { ProductPicture } from './ProductPicture.js';
 
-const LINES_SHOWN = 2;
+const LINES_SHOWN = 3;
 
 function OrderCard({ order, onOpen }) {
   const { t } = useTranslation();
@@ -32,21 +33,18 @@ function OrderCard({ order, onOpen }) {
         <Text variant="label">{t('shop.order.title', { number })}</Text>
         <Badge label={t(`shop.status.${status}`)} {...STATUS_LOOKS[status]} />
       </Row>
-      <Row>
-        {shown.map(({ productId, image }) => (
-          <ProductPicture key={productId} url={image} size={56} />
-        ))}
-        <Fill>
-          {shown.map(({ productId, title }) => (
-            <Text key={productId} variant="subtitle" numberOfLines={LINES_SHOWN / shown.length}>
+      {shown.map(({ productId, image, title, quantity }) => (
+        <Row key={productId} gap={space.md}>
+          <ProductPicture url={image} size={48} />
+          <Fill>
+            <Text variant="subtitle" numberOfLines={2}>
               {title}
             </Text>
-          ))}
-          {lines.length > shown.length && (
-            <Text variant="note" tone="muted">{`+${lines.length - shown.length}`}</Text>
-          )}
-        </Fill>
-      </Row>
+          </Fill>
+          <Text variant="subtitle" tone="muted">{`× ${quantity}`}</Text>
+        </Row>
+      ))}
+      {lines.length > shown.length && <Icon name="ellipsis-horizontal" tone="muted" />}
       <Row spread>
         <Text variant="note" tone="muted">
           {`${t('shop.items', { count: countItems(lines) })} · ${format.ago(order.createdAt)}`}
