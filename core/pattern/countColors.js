@@ -1,7 +1,7 @@
 // The legend of a pattern.
 import { PALETTES } from '../palettes/index.js';
 
-const INDEX_LIMIT = Math.max(...PALETTES.map((palette) => palette.colors.length)) + 1;
+export const INDEX_LIMIT = Math.max(...PALETTES.map((palette) => palette.colors.length)) + 1;
 
 /** `{index, count}` for each color in the cells, most used first. */
 export function countColors(cells) {

@@ -7,8 +7,8 @@ const MAX_UNITS_PER_CHARACTER = 16;
 
 /** The text without outer spaces, or a Problem that says what is wrong with it. */
 export function readText(typed, { max, required = true }) {
-  // PostgreSQL cannot store NUL, and nobody means to type one.
-  const text = typed.replaceAll('\0', '').trim();
+  // PostgreSQL cannot store NUL or half an emoji, and nobody means to type either.
+  const text = typed.replace(/[\0\ud800-\udfff]/gu, '').trim();
   if (required && !text) throw new Problem('common.required');
   if (text.length > max * MAX_UNITS_PER_CHARACTER || countCharacters(text) > max) {
     throw new Problem('common.tooLong', { max });

@@ -1,6 +1,9 @@
 // A themed slider over whole numbers.
 import NativeSlider from '@react-native-community/slider';
+import { View } from 'react-native';
 import { TOUCH_SIZE, useTheme } from '../theme/index.js';
+import { Row } from './Row.js';
+import { Text } from './Text.js';
 
 export function Slider({ label, value, min, max, step = 1, onChange, onRelease, style, ...props }) {
   const theme = useTheme();
@@ -14,7 +17,8 @@ export function Slider({ label, value, min, max, step = 1, onChange, onRelease, 
       aria-valuemax={max}
       value={value + offset}
       minimumValue={min + offset}
-      maximumValue={max + offset}
+      maximumValue={Math.max(max, min + step) + offset}
+      disabled={max <= min}
       step={step}
       onValueChange={(moved) => onChange?.(moved - offset)}
       onSlidingComplete={(moved) => onRelease?.(moved - offset)}
@@ -25,5 +29,20 @@ export function Slider({ label, value, min, max, step = 1, onChange, onRelease, 
       style={[{ height: TOUCH_SIZE, minHeight: TOUCH_SIZE }, style]}
       {...props}
     />
+  );
+}
+
+/** A slider under its label and its value. */
+export function PlainSlider({ label, value, text = value, ...slider }) {
+  return (
+    <View>
+      <Row spread>
+        <Text variant="label">{label}</Text>
+        <Text variant="label" tone="muted">
+          {text}
+        </Text>
+      </Row>
+      <Slider label={label} value={value} {...slider} />
+    </View>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Icon } from '../components/Icon.js';
 import { Text } from '../components/Text.js';
 import { Touchable } from '../components/Touchable.js';
+import { useUnreadMessages } from '../hooks/useUnreadMessages.js';
 import { makeStyles, PAGE_WIDTH, TOUCH_SIZE } from '../theme/index.js';
 
 const ICONS = {
@@ -15,7 +16,7 @@ const ICONS = {
   Me: 'person',
 };
 
-function Tab({ route, isActive, navigation }) {
+function Tab({ route, isActive, hasNews, navigation }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const label = t(`common.tabs.${route.name.toLowerCase()}`);
@@ -25,8 +26,18 @@ function Tab({ route, isActive, navigation }) {
     navigation.navigate(route.name);
   };
   return (
-    <Touchable role="tab" aria-selected={isActive} label={label} onPress={open} style={styles.tab}>
-      <Icon name={ICONS[route.name] + (isActive ? '' : '-outline')} size={24} tone={tone} />
+    <Touchable
+      role="tab"
+      aria-selected={isActive}
+      label={label}
+      accessibilityHint={hasNews ? t('common.hasNews') : undefined}
+      onPress={open}
+      style={styles.tab}
+    >
+      <View>
+        <Icon name={ICONS[route.name] + (isActive ? '' : '-outline')} size={24} tone={tone} />
+        {hasNews && <View style={styles.dot} />}
+      </View>
       <Text tone={tone} numberOfLines={1} allowFontScaling={false} style={styles.label}>
         {label}
       </Text>
@@ -36,6 +47,7 @@ function Tab({ route, isActive, navigation }) {
 
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
+  const unread = useUnreadMessages().total;
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
@@ -44,6 +56,7 @@ export function TabBar({ state, navigation, insets }) {
             key={route.key}
             route={route}
             isActive={position === state.index}
+            hasNews={route.name === 'Orders' && unread > 0}
             navigation={navigation}
           />
         ))}
@@ -61,6 +74,15 @@ const useStyles = makeStyles((theme) => ({
   },
   tabs: { width: '100%', maxWidth: PAGE_WIDTH, flexDirection: 'row' },
   tab: { flexGrow: 1, height: 56, alignItems: 'center', justifyContent: 'center', gap: 1 },
+  dot: {
+    position: 'absolute',
+    top: -1,
+    right: -5,
+    width: 10,
+    height: 10,
+    borderRadius: 5,
+    backgroundColor: theme.accent,
+  },
   label: {
     minWidth: TOUCH_SIZE,
     fontSize: 11,

@@ -1,8 +1,10 @@
 // A pattern's colors side by side, each as wide as its share of the beads.
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { colorAt, getPalette } from '../../../core/palettes/index.js';
+import { makeStyles } from '../../theme/index.js';
 
-export function ColorStrip({ paletteId, legend, height = 10, most = 16, style }) {
+export function ColorStrip({ paletteId, legend, height = 12, most = 16, style }) {
+  const styles = useStyles();
   const palette = getPalette(paletteId);
   return (
     <View aria-hidden style={[styles.strip, { height }, style]}>
@@ -17,4 +19,7 @@ export function ColorStrip({ paletteId, legend, height = 10, most = 16, style })
   );
 }
 
-const styles = StyleSheet.create({ strip: { flexDirection: 'row' } });
+// The hairlines keep a white or black bead's part from melting into the card.
+const useStyles = makeStyles((theme) => ({
+  strip: { flexDirection: 'row', borderTopWidth: 1, borderBottomWidth: 1, borderColor: theme.line },
+}));

@@ -5,6 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useIsScreenInFront } from '../../hooks/useIsScreenInFront.js';
 import { makeStyles, radius, space } from '../../theme/index.js';
 import { IconButton } from '../IconButton.js';
 import { Fill, Row } from '../Row.js';
@@ -81,9 +82,11 @@ function SheetPanel({ title, subtitle, onClose, scroll = true, tall, flush, foot
 export function Sheet({ visible, onHidden, low, ...panel }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // A sheet would cover a screen that opens over its own, such as sign-in, so it steps aside.
+  const isInFront = useIsScreenInFront();
   return (
     <ModalLayer
-      visible={Boolean(visible)}
+      visible={Boolean(visible) && isInFront}
       onClose={() => panel.onClose()}
       onHidden={onHidden}
       rise={120}

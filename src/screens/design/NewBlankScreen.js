@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { getPalette } from '../../../core/palettes/index.js';
 import { boardPresets, DEFAULT_BOARD_ID } from '../../../core/pattern/boards.js';
 import { MAX_HEIGHT, MAX_TITLE_LENGTH, MAX_WIDTH } from '../../../core/pattern/limits.js';
-import { readNumber } from '../../../core/text/readNumber.js';
+import { sizeReaders } from '../../../core/pattern/sizeReaders.js';
 import { readText } from '../../../core/text/readText.js';
 import { PaletteField } from '../../components/beads/PalettePickerSheet.js';
 import { Button } from '../../components/Button.js';
@@ -25,12 +25,10 @@ export function NewBlankScreen({ navigation }) {
   const { t, i18n } = useTranslation();
   const paletteId = useDesignPreferences((preferences) => preferences.paletteId);
   const freeTitle = useFreeTitle();
-  const readSide = (max) => (typed) => readNumber(typed, { language: i18n.language, min: 1, max });
   const form = useForm(
     { width: '29', height: '29', title: '' },
     {
-      width: readSide(MAX_WIDTH),
-      height: readSide(MAX_HEIGHT),
+      ...sizeReaders(i18n.language),
       title: (typed) => readText(typed, { max: MAX_TITLE_LENGTH, required: false }) || freeTitle,
     },
   );

@@ -7,10 +7,14 @@ import { SearchField } from '../../../components/Field.js';
 import { IconButton } from '../../../components/IconButton.js';
 import { Logo } from '../../../components/Logo.js';
 import { MasonryGrid } from '../../../components/MasonryGrid.js';
+import { PullToRefresh } from '../../../components/QueryStates.js';
 import { Screen } from '../../../components/Screen.js';
 import { EmptyState } from '../../../components/States.js';
+import { SyncBanner } from '../../../components/SyncBanner.js';
 import { useSheet } from '../../../hooks/useSheet.js';
-import { flushPatterns, usePatterns } from '../../../stores/patternStore.js';
+import { flushPatterns, hasConflict, usePatterns } from '../../../stores/patternStore.js';
+import { useUser } from '../../../stores/sessionStore.js';
+import { syncNow } from '../../../stores/syncStore.js';
 import { PatternCard } from './components/PatternCard.js';
 import { PatternMenu } from './components/PatternMenu.js';
 import { StartButtons } from './components/StartButtons.js';
@@ -18,6 +22,7 @@ import { useShownPatterns } from './useShownPatterns.js';
 
 export function PatternListScreen({ navigation }) {
   const { t } = useTranslation();
+  const user = useUser();
   const patterns = useShownPatterns();
   const saveFailed = usePatterns((state) => state.saveFailed);
   const [query, setQuery] = useState(null);
@@ -51,6 +56,7 @@ export function PatternListScreen({ navigation }) {
           action={{ label: t('common.retry'), onPress: flushPatterns }}
         />
       )}
+      <SyncBanner />
       {isSearching ? (
         <SearchField
           autoFocus
@@ -88,11 +94,16 @@ export function PatternListScreen({ navigation }) {
       <MasonryGrid
         data={matches}
         header={header}
+        refreshControl={user ? <PullToRefresh query={{ refetch: syncNow }} /> : undefined}
         ListEmptyComponent={empty}
         renderItem={({ item }) => (
           <PatternCard
             pattern={item}
-            onOpen={() => navigation.navigate('Editor', { patternId: item.id })}
+            onOpen={() =>
+              navigation.navigate(hasConflict(item.id) ? 'Conflict' : 'Editor', {
+                patternId: item.id,
+              })
+            }
             onMenu={() => openMenu(item)}
           />
         )}

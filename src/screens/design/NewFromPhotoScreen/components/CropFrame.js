@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useSharedValue } from 'react-native-reanimated';
 import { dragCrop, gripAt } from '../../../../../core/picture/editCrop.js';
 import { makeStyles, radius } from '../../../../theme/index.js';
 
@@ -26,14 +27,18 @@ export function CropFrame({ crop, view, square, onChange, children }) {
   const [dragged, setDragged] = useState(null);
   const shown = dragged ?? crop;
 
-  function cropAfter({ x, y, translationX: dx, translationY: dy }) {
-    const grip = gripAt(crop, view, { x: x - dx - FRAME_MARGIN, y: y - dy - FRAME_MARGIN });
-    return dragCrop(crop, view, { grip, dx, dy, square });
+  const touchDown = useSharedValue({ x: 0, y: 0 });
+
+  function cropAfter(touch) {
+    const { x, y } = touchDown.get();
+    const grip = gripAt(crop, view, { x: x - FRAME_MARGIN, y: y - FRAME_MARGIN });
+    return dragCrop(crop, view, { grip, dx: touch.x - x, dy: touch.y - y, square });
   }
   const pan = Gesture.Pan()
     .minDistance(0)
     .maxPointers(1)
     .runOnJS(true)
+    .onBegin(({ x, y }) => touchDown.set({ x, y }))
     .onUpdate((touch) => setDragged(cropAfter(touch)))
     .onEnd((touch, isComplete) => isComplete && onChange(cropAfter(touch)))
     .onFinalize(() => setDragged(null));

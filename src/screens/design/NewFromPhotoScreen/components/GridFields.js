@@ -4,9 +4,9 @@ import { MAX_HEIGHT, MAX_WIDTH } from '../../../../../core/pattern/limits.js';
 import { Button } from '../../../../components/Button.js';
 import { FieldFrame } from '../../../../components/Field.js';
 import { Fill, Row } from '../../../../components/Row.js';
+import { PlainSlider } from '../../../../components/Slider.js';
 import { Stepper } from '../../../../components/Stepper.js';
 import { Text } from '../../../../components/Text.js';
-import { PlainSlider } from './NumberSlider.js';
 
 const COUNTS = { columns: MAX_WIDTH, rows: MAX_HEIGHT };
 

@@ -9,11 +9,11 @@ import { Card } from '../../../../components/Card.js';
 import { ChipGroup } from '../../../../components/Chip.js';
 import { FieldFrame } from '../../../../components/Field.js';
 import { SectionTitle } from '../../../../components/ListRow.js';
+import { PlainSlider } from '../../../../components/Slider.js';
 import { SwitchRow } from '../../../../components/SwitchRow.js';
 import { space } from '../../../../theme/index.js';
 import { FinishChoices, LimitField } from './AllowedColors.js';
 import { GridShiftFields } from './GridFields.js';
-import { PlainSlider } from './NumberSlider.js';
 import { ResultColors } from './ResultColors.js';
 
 const BOARD_COUNTS = [1, 2, 3, 4, 6, 9, 12];

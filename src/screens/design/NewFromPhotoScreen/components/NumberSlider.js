@@ -1,12 +1,11 @@
 // A whole number set by a slider or by typing.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { readNumber } from '../../../../../core/text/readNumber.js';
 import { Field, FieldFrame } from '../../../../components/Field.js';
 import { Row } from '../../../../components/Row.js';
 import { Slider } from '../../../../components/Slider.js';
-import { Text } from '../../../../components/Text.js';
 import { describeError } from '../../../../services/describeError.js';
 import { space } from '../../../../theme/index.js';
 
@@ -51,7 +50,7 @@ export function NumberSlider({ label, value, min, max, hint, onChange }) {
           value={value}
           min={min}
           max={max}
-          disabled={min === max}
+
           onChange={slide}
           style={styles.slider}
         />
@@ -71,18 +70,4 @@ export function NumberSlider({ label, value, min, max, hint, onChange }) {
   );
 }
 
-export function PlainSlider({ label, value, text = value, ...slider }) {
-  return (
-    <View>
-      <Row spread>
-        <Text variant="label">{label}</Text>
-        <Text variant="label" tone="muted">
-          {text}
-        </Text>
-      </Row>
-      <Slider label={label} value={value} {...slider} />
-    </View>
-  );
-}
-
-const styles = StyleSheet.create({ tight: { gap: 0 }, slider: { flex: 1 }, field: { width: 64 } });
+const styles = StyleSheet.create({ tight: { gap: 2 }, slider: { flex: 1 }, field: { width: 64 } });

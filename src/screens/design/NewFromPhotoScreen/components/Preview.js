@@ -3,8 +3,6 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { boardGrid, sizeInCm } from '../../../../../core/pattern/boards.js';
-import { totalBeads } from '../../../../../core/pattern/countColors.js';
 import { containIn } from '../../../../../core/picture/crop.js';
 import { BeadCanvas } from '../../../../components/BeadCanvas/index.js';
 import { ColorStrip } from '../../../../components/beads/ColorStrip.js';
@@ -15,8 +13,8 @@ import { Row } from '../../../../components/Row.js';
 import { LoadingState } from '../../../../components/States.js';
 import { Text } from '../../../../components/Text.js';
 import { Touchable } from '../../../../components/Touchable.js';
-import { useFormat } from '../../../../hooks/useFormat.js';
 import { useMeasuredSize } from '../../../../hooks/useMeasuredSize.js';
+import { usePatternFacts } from '../../../../hooks/usePatternFacts.js';
 import { describeError } from '../../../../services/describeError.js';
 import { makeStyles, radius, space, TOUCH_SIZE } from '../../../../theme/index.js';
 import { PictureView } from './PictureView.js';
@@ -26,7 +24,7 @@ const SMALLEST_RING = 10;
 
 function Facts({ result, error }) {
   const styles = useStyles();
-  const format = useFormat();
+  const factsOf = usePatternFacts();
   const { t } = useTranslation();
   if (error || result.legend.length === 0) {
     return (
@@ -35,18 +33,9 @@ function Facts({ result, error }) {
       </Text>
     );
   }
-  const cm = sizeInCm(result);
-  const length = (value) => format.number(value < 10 ? value : Math.round(value));
-  const facts = [
-    `${result.width}×${result.height}`,
-    t('common.beads', { count: totalBeads(result.legend) }),
-    t('common.colors', { count: result.legend.length }),
-    `${length(cm.width)}×${length(cm.height)} cm`,
-    t('common.boards', { count: boardGrid(result).count }),
-  ];
   return (
     <Text variant="note" tone="muted" style={styles.facts}>
-      {facts.join(' · ')}
+      {`${result.width}×${result.height} · ${factsOf(result, result.legend)}`}
     </Text>
   );
 }
@@ -117,9 +106,7 @@ export function Preview({ result, error, progress, grows, onPickPoint }) {
           <ProgressBar label={t('convert.working')} progress={progress} style={styles.progress} />
         )}
       </View>
-      {result && (
-        <ColorStrip paletteId={result.paletteId} legend={result.legend} most={64} height={12} />
-      )}
+      {result && <ColorStrip paletteId={result.paletteId} legend={result.legend} most={64} />}
       {(result || error) && <Facts result={result} error={error} />}
     </Card>
   );
