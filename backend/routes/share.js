@@ -9,7 +9,6 @@ import {
   limit,
   pageFields,
   param,
-  query,
   respond,
   signedIn,
   validate,
@@ -38,7 +37,7 @@ export function shareRoutes(context) {
   router.get(
     '/share',
     signedIn,
-    validate(field.id(query('patternId').optional()), ...pageFields),
+    validate(...pageFields),
     respond((ctx, { user, input }) => listCodes(ctx, user.id, input)),
   );
 

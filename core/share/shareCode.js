@@ -6,6 +6,7 @@ export const CODE_LENGTH = 8;
 
 const LINK_PREFIX = 'beadlark://code/';
 const CODE_IN_LINK = new RegExp(`${LINK_PREFIX}([\\w-]+)`, 'i');
+const CODE_IN_MESSAGE = new RegExp(`\\b[${CODE_ALPHABET}]{4}-?[${CODE_ALPHABET}]{4}\\b`);
 // Spaces, invisible marks, every dash, and the long-vowel mark that a Japanese keyboard gives for one.
 const SEPARATORS = /[\s\u200b-\u2015\u2212\u30fc._-]/g;
 
@@ -19,7 +20,8 @@ export const findCodeLink = (text) => CODE_IN_LINK.exec(text)?.[1];
 /** The code in its clean form, or a Problem that says what is wrong with it. */
 export function readShareCode(typed) {
   const text = typed.normalize('NFKC');
-  const code = (findCodeLink(text) ?? text).replace(SEPARATORS, '').toUpperCase();
+  const found = findCodeLink(text) ?? CODE_IN_MESSAGE.exec(text)?.[0] ?? text;
+  const code = found.replace(SEPARATORS, '').toUpperCase();
   const characters = [...code];
   if (characters.length !== CODE_LENGTH) {
     throw new Problem('share.codeLength', { length: CODE_LENGTH });

@@ -13,6 +13,8 @@ test.each([
   'k7 mp–2x—lq',
   'Ｋ７ＭＰー２ｘｌｑ',
   '\u200eK7MP2XLQ',
+  '分享码K7MP-2XLQ，快来',
+  'The code is K7MP2XLQ!',
   'Build “Fox” with me: K7MP-2XLQ beadlark://code/K7MP2XLQ，谢谢',
 ])('reads %j', (typed) => {
   expect(readShareCode(typed)).toBe('K7MP2XLQ');

@@ -22,12 +22,12 @@ export const NEVER_SYNCED = {
 export const withSync = (record, changes) => ({ ...record, sync: { ...record.sync, ...changes } });
 
 // Unsent work keeps its run over a restart: the server may hold some of it already.
-export const nextVersion = ({ base, version }, { run, now }) => ({
+export const nextVersion = ({ version }, { run, now }) => ({
   run: version?.run ?? run,
-  step: Math.max(now, ((version ?? base)?.step ?? 0) + 1),
+  step: Math.max(now, (version?.step ?? 0) + 1),
 });
 
-/** `moment` is `{ run, now }`: this launch of the app, and its clock. */
+/** `moment` is `{ run, now }`: this launch of the app, and a time that rises within it. */
 export function noteDetails(record, names, moment) {
   const changedAt = { ...record.sync.changedAt };
   for (const name of names) changedAt[name] = Math.max(moment.now, (changedAt[name] ?? 0) + 1);

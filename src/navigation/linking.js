@@ -4,7 +4,9 @@ import { getStateFromPath } from '@react-navigation/native';
 export const LINKING = {
   prefixes: ['beadlark://'],
   config: { initialRouteName: 'Home', screens: { ImportCode: 'code/:code' } },
-  getStateFromPath: (path, config) =>
-    /^\/?code\//.test(path) ? getStateFromPath(path, config) : undefined,
+  getStateFromPath(path, config) {
+    const [codePath] = /^\/?code\/[\w-]+/.exec(path) ?? [];
+    return codePath && getStateFromPath(codePath, config);
+  },
   getPathFromState: () => '/',
 };

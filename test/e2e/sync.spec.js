@@ -81,7 +81,8 @@ test('sync: an open pattern follows another device, and a concurrent edit can ke
   await pushPattern(ann, smallPattern('Fox', [2]), second);
   await context.setOffline(false);
   await tap(page, 'Back');
-  await badge(page, 'Fox', 'Changed on two devices').tap();
+  await expect(badge(page, 'Fox', 'Changed on two devices')).toBeVisible();
+  await patternCard(page, 'Fox').tap();
   await expect(shownText(page, '3 pegs are different')).toBeVisible();
   await tap(page, 'Keep both');
 

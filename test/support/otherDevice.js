@@ -1,22 +1,11 @@
 // Plays a user's other device for browser tests and tours, straight through the API.
 import { randomUUID } from 'node:crypto';
 import { toSnapshot } from '../../core/share/snapshot.js';
+import { patternPush } from '../../dev/samples/patternPush.js';
 
 /** Pushes a new pattern, or with `over` a new version of that one. Resolves to the server's copy. */
 export async function pushPattern({ api }, pattern, over) {
-  const now = Date.now();
-  const change = {
-    ...toSnapshot(pattern),
-    id: over?.id ?? randomUUID(),
-    base: over?.version,
-    version: { run: randomUUID(), step: 1 },
-    seen: 0,
-    source: 'draw',
-    createdAt: now,
-    updatedAt: now,
-  };
-  const push = { deviceId: randomUUID(), sentAt: now, since: 0, patterns: [change] };
-  return (await api.post('/sync', push)).patterns[0];
+  return (await api.post('/sync', patternPush(pattern, over))).patterns[0];
 }
 
 export const shareFrom = ({ api }, pattern) =>

@@ -33,14 +33,13 @@ export async function createCode({ db, clock }, ownerId, { patternId, snapshot }
   return shared;
 }
 
-export const listCodes = ({ db }, ownerId, { patternId, ...page }) =>
+export const listCodes = ({ db }, ownerId, page) =>
   fetchPage(
     db,
     page,
     `SELECT seq, ${OWNER_COLUMNS} FROM share_codes
-     WHERE seq < $1 AND owner_id = $3 AND ($4::uuid IS NULL OR pattern_id = $4)
-     ORDER BY seq DESC LIMIT $2`,
-    [ownerId, patternId],
+     WHERE seq < $1 AND owner_id = $3 ORDER BY seq DESC LIMIT $2`,
+    [ownerId],
   );
 
 export async function openCode({ db }, code) {

@@ -83,6 +83,24 @@ describe('with unsaved edits in the editor', () => {
   });
 });
 
+test('undoing a synced deletion holds, also on a device whose clock is behind', async () => {
+  const slow = await startDevice({ apiUrl: server.url, user, now: () => 1000 });
+  await slow.sync();
+  const deleted = slow.patterns()[fox];
+  await slow.shelf.remove(fox);
+  await sync(slow, phone);
+  expect(phone.patterns()).toEqual({});
+  await slow.shelf.save(deleted);
+  await sync(slow, phone);
+  expect(phone.patterns()[fox].title).toBe('Fox');
+});
+
+test('a stored pattern that is damaged comes back from the server', async () => {
+  tablet.storage.values.set(`${user.id}/pattern/${fox}`, '{"version":1,"da');
+  await sync(await tablet.restart());
+  expect(tablet.patterns()[fox].title).toBe('Fox');
+});
+
 test('a full disk loses nothing that was pulled', async () => {
   await placeBead(phone, fox, 1);
   await phone.sync();

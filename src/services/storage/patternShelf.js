@@ -32,7 +32,8 @@ export async function openPatternShelf({ owner, storage, isSynced = true, now = 
     if (saveFailed !== getState().saveFailed) setState({ saveFailed });
   });
   const run = uuid();
-  const moment = () => ({ run, now: now() });
+  let lastTime = 0;
+  const moment = () => ({ run, now: (lastTime = Math.max(now(), lastTime + 1)) });
   const recordOf = (id) => getState().records[id];
 
   function show(entries) {

@@ -9,7 +9,10 @@ const LAST_RETRY_MS = 5 * 60_000;
 const retryDelay = (failures) =>
   Math.min(LAST_RETRY_MS, FIRST_RETRY_MS * 2 ** (failures - 1)) * (0.5 + Math.random() / 2);
 
-/** `mayRun()` gates the rounds that nobody asked for. `onState` hears `isSyncing` and `error`. */
+/**
+ * `round()` resolves to whether it left work for the next. `mayRun()` gates the rounds that nobody
+ * asked for, and `onState` hears `isSyncing` and `error`.
+ */
 export function createScheduler({ round, mayRun, onState, signal }) {
   let timer;
   let running = null;
@@ -26,10 +29,12 @@ export function createScheduler({ round, mayRun, onState, signal }) {
     clearTimeout(timer);
     hasNews = false;
     onState({ isSyncing: true });
-    const error = await round().then(
-      () => null,
-      (failure) => failure,
-    );
+    let error = null;
+    try {
+      if (await round()) hasNews = true;
+    } catch (failure) {
+      error = failure;
+    }
     running = null;
     if (signal.aborted) return null;
     failures = error ? failures + 1 : 0;

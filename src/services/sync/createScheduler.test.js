@@ -39,6 +39,12 @@ test('a change made during a round is sent straight after it', async () => {
   expect(await roundsAfter(800)).toBe(2);
 });
 
+test('a round that leaves work is followed by another', async () => {
+  round.mockResolvedValueOnce(true);
+  scheduler.runNow();
+  expect(await roundsAfter(10_000)).toBe(2);
+});
+
 test('failures back off from two seconds to five minutes, until a success', async () => {
   const waits = [];
   round.mockRejectedValue(new Error('offline'));

@@ -13,12 +13,16 @@ export async function openLine({ owner, storage, server, now }) {
     progress = { ...progress, ...changes };
   }
 
-  if (!progress) await note({ deviceId: uuid(), since: 0 });
+  // When a stored record has turned out damaged, pulling everything again brings it back.
+  const { length: damaged } = await openRecords({ kind: 'unreadable', owner, storage }).keys();
+  if (progress?.damaged !== damaged)
+    await note({ deviceId: progress?.deviceId ?? uuid(), since: 0, damaged });
 
   return {
     /** `take(answer)` stores the outcome, and resolves to false if it has left some for later. */
     async push(changes, take) {
-      const answer = await server.push({ ...changes, ...progress, sentAt: now() });
+      const { deviceId, since } = progress;
+      const answer = await server.push({ ...changes, deviceId, since, sentAt: now() });
       if ((await take(answer)) !== false) await note({ since: answer.until });
     },
 

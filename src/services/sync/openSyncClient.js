@@ -5,9 +5,13 @@ import { createPatternExchange } from './patternExchange.js';
 import { createPictureExchange } from './pictureExchange.js';
 
 const STOCK_LINES_A_PUSH = 1000;
+const PICTURES_A_ROUND = 12;
 const PICTURE_REFUSALS = [400, 404, 413, 415];
 
-/** `server` is what `syncApiFor` gives. Resolves to the function that runs a round. */
+/**
+ * `server` is what `syncApiFor` gives. Resolves to the function that runs a round, which in turn
+ * resolves to whether pictures are left for another.
+ */
 export async function openSyncClient({
   owner,
   storage,
@@ -53,13 +57,15 @@ export async function openSyncClient({
     });
     await line.pull(takePage);
 
-    for (const record of await pictures.listWaiting()) {
+    const waiting = await pictures.listWaiting();
+    for (const record of waiting.slice(0, PICTURES_A_ROUND)) {
       await pictures.move(record).catch((error) => {
         if (!PICTURE_REFUSALS.includes(error.status)) throw error;
         refusePattern(record.id, error);
       });
-      await patterns.push(refusePattern);
     }
+    if (waiting.length) await patterns.push(refusePattern);
     if (refusal) throw refusal;
+    return waiting.length > PICTURES_A_ROUND;
   };
 }
