@@ -9,7 +9,7 @@ const WITH_TRADES = 'transfers t JOIN trades ON trades.id = t.trade_id';
 /** SQL for a JSON list of the refunds and payout of the payable whose id is in this column. */
 export const transfersJson = (idColumn) => `(
   SELECT coalesce(json_agg(json_build_object(
-    'type', t.type, 'status', t.status, 'amountFen', t.amount_fen, 'unwanted', NOT trades.accepted
+    'type', t.type, 'status', t.status, 'amountFen', t.amount_fen
   ) ORDER BY t.seq), '[]')
   FROM ${WITH_TRADES} WHERE trades.payable_id = ${idColumn})`;
 

@@ -14,6 +14,7 @@ import { useAction } from '../../hooks/useAction.js';
 import { useSignInFirst } from '../../hooks/useSignInFirst.js';
 import { putInCart, removeFromCart, returnToCart, useCartLines } from '../../stores/cartStore.js';
 import { showToast } from '../../stores/toastStore.js';
+import { LineList } from './components/LineList.js';
 import { LineRow } from './components/LineRow.js';
 import { ReviewNotices } from './components/ReviewNotices.js';
 import { Total } from './components/Total.js';
@@ -78,6 +79,12 @@ export function CartScreen({ navigation }) {
     );
   }
 
+  const header = (
+    <>
+      <UnpaidBanner />
+      <ReviewNotices query={query} reviews={reviews} />
+    </>
+  );
   const footer = (
     <>
       <Section>
@@ -93,14 +100,12 @@ export function CartScreen({ navigation }) {
     </>
   );
   return (
-    <Screen scroll width="form" title={t('shop.cart.title')} footer={footer}>
-      <UnpaidBanner />
-      <ReviewNotices query={query} reviews={reviews} />
-      <Section>
-        {reviews.map(({ line, product }) => (
-          <CartLine key={line.productId} line={line} product={product} />
-        ))}
-      </Section>
+    <Screen width="form" title={t('shop.cart.title')} footer={footer}>
+      <LineList
+        data={reviews}
+        header={header}
+        renderLine={({ line, product }) => <CartLine line={line} product={product} />}
+      />
     </Screen>
   );
 }

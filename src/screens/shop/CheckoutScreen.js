@@ -6,7 +6,6 @@ import { Button } from '../../components/Button.js';
 import { AddressRow, AddressSheet } from '../../components/commerce/Address.js';
 import { Section } from '../../components/ListRow.js';
 import { Screen } from '../../components/Screen.js';
-import { Text } from '../../components/Text.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useDeliveryAddress } from '../../hooks/useDeliveryAddress.js';
 import { useFormat } from '../../hooks/useFormat.js';
@@ -14,6 +13,7 @@ import { useSheet } from '../../hooks/useSheet.js';
 import { queryClient } from '../../services/api/queryClient.js';
 import { shopApi } from '../../services/api/shopApi.js';
 import { removeFromCart, useCartLines } from '../../stores/cartStore.js';
+import { LineList } from './components/LineList.js';
 import { LineRow } from './components/LineRow.js';
 import { ReviewNotices } from './components/ReviewNotices.js';
 import { Total } from './components/Total.js';
@@ -67,21 +67,25 @@ export function CheckoutScreen({ navigation, route }) {
     />
   );
 
-  return (
-    <Screen scroll width="form" title={t('shop.checkout.title')} footer={footer}>
+  const header = (
+    <>
       <ReviewNotices query={query} reviews={reviews} />
       <Section title={t('shop.checkout.deliverTo')}>
         <AddressRow address={address} onEdit={addressSheet.open} />
       </Section>
-      <Section title={t('shop.checkout.goods')}>
-        {reviews.map(({ line, offer, changes }) => (
-          <LineRow key={line.productId} line={line} offer={offer} changes={changes} />
-        ))}
-        <Total lines={offers} />
-      </Section>
-      <Text variant="note" tone="muted" align="center">
-        {t('shop.checkout.reserved', { minutes: RESERVATION_MINUTES })}
-      </Text>
+    </>
+  );
+
+  return (
+    <Screen width="form" title={t('shop.checkout.title')} footer={footer}>
+      <LineList
+        data={reviews}
+        header={header}
+        title={t('shop.checkout.goods')}
+        renderLine={(review) => <LineRow {...review} />}
+        total={<Total lines={offers} />}
+        note={t('shop.checkout.reserved', { minutes: RESERVATION_MINUTES })}
+      />
       <AddressSheet address={address} onSubmit={setAddress} {...addressSheet.props} />
     </Screen>
   );

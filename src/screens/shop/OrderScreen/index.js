@@ -11,7 +11,7 @@ import {
   QueryPlaceholder,
 } from '../../../components/QueryStates.js';
 import { Screen } from '../../../components/Screen.js';
-import { Text } from '../../../components/Text.js';
+import { LineList } from '../components/LineList.js';
 import { LineRow } from '../components/LineRow.js';
 import { Total } from '../components/Total.js';
 import { orderQuery } from '../shopQueries.js';
@@ -28,14 +28,8 @@ function LoadedOrder({ query, navigation, role = 'buyer', payAtOnce }) {
   const { t } = useTranslation();
   const order = query.data;
   const { main, others, sheets } = useOrderActions(query, role, payAtOnce);
-  return (
-    <Screen
-      scroll
-      width="form"
-      title={t('shop.order.title', { number: order.number })}
-      footer={main && <Button variant="filled" {...main} />}
-      refreshControl={<PullToRefresh query={query} />}
-    >
+  const header = (
+    <>
       <QueryOfflineBanner query={query} />
       <RefundNotices order={order} />
       <StatusCard
@@ -50,22 +44,24 @@ function LoadedOrder({ query, navigation, role = 'buyer', payAtOnce }) {
           <AddressRow address={order.address} />
         </Section>
       )}
-      <Section title={t('shop.checkout.goods')}>
-        {order.lines.map((line) => (
-          <LineRow
-            key={line.productId}
-            line={line}
-            onOpen={() => navigation.navigate('Product', { productId: line.productId })}
-          />
-        ))}
-        <Total lines={order.lines} />
-      </Section>
-      {order.paymentId && (
-        <Text selectable variant="note" tone="muted" align="center">
-          {t('shop.order.paymentId', { number: order.paymentId })}
-        </Text>
-      )}
-
+    </>
+  );
+  const open = ({ productId }) => navigation.navigate('Product', { productId });
+  return (
+    <Screen
+      width="form"
+      title={t('shop.order.title', { number: order.number })}
+      footer={main && <Button variant="filled" {...main} />}
+    >
+      <LineList
+        data={order.lines.map((line) => ({ line }))}
+        header={header}
+        title={t('shop.checkout.goods')}
+        renderLine={({ line }) => <LineRow line={line} onOpen={() => open(line)} />}
+        total={<Total lines={order.lines} />}
+        note={order.paymentId && t('shop.order.paymentId', { number: order.paymentId })}
+        refreshControl={<PullToRefresh query={query} />}
+      />
       {sheets}
     </Screen>
   );
