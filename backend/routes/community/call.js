@@ -8,3 +8,7 @@ const asHandler =
 
 export const reads = (service) => respond(asHandler(service));
 export const writes = (service) => write(asHandler(service));
+
+/** For a service whose answer is JSON text already. */
+export const readsText = (service) => async (req, res) =>
+  res.type('json').send(await asHandler(service)(req.app.locals.context, req));

@@ -5,7 +5,7 @@ import { body, field, pageFields, param, signedIn, validate } from '../../middle
 import { listWorksBy } from '../../services/community/feeds.js';
 import * as profiles from '../../services/community/profiles.js';
 import { setBlocked, setFollowed } from '../../services/community/relations.js';
-import { reads, writes } from './call.js';
+import { reads, readsText, writes } from './call.js';
 
 const userId = field.id(param('userId'));
 const personPage = validate(userId, ...pageFields);
@@ -14,7 +14,7 @@ export function peopleRoutes() {
   const router = Router();
 
   router.get('/people/:userId', validate(userId), reads(profiles.getProfile));
-  router.get('/people/:userId/works', personPage, reads(listWorksBy));
+  router.get('/people/:userId/works', personPage, readsText(listWorksBy));
   router.get('/people/:userId/followers', personPage, reads(profiles.listFollowers));
   router.get('/people/:userId/following', personPage, reads(profiles.listFollowed));
 

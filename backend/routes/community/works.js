@@ -16,7 +16,7 @@ import { addComment, deleteComment, listComments } from '../../services/communit
 import { listFollowing, listLatest } from '../../services/community/feeds.js';
 import { setLike } from '../../services/community/likes.js';
 import * as works from '../../services/community/works.js';
-import { reads, writes } from './call.js';
+import { reads, readsText, writes } from './call.js';
 
 const workId = field.id(param('workId'));
 
@@ -29,8 +29,8 @@ async function drawUnlessPhoto({ app, user, input }, _res, next) {
 export function workRoutes(context) {
   const router = Router();
 
-  router.get('/feed/latest', validate(...pageFields), reads(listLatest));
-  router.get('/feed/following', signedIn, validate(...pageFields), reads(listFollowing));
+  router.get('/feed/latest', validate(...pageFields), readsText(listLatest));
+  router.get('/feed/following', signedIn, validate(...pageFields), readsText(listFollowing));
 
   router.post(
     '/works',

@@ -1,4 +1,5 @@
-// Lists of works, newest first.
+// Lists of works, newest first. A page comes as JSON text, which PostgreSQL writes: parsing it
+// only to write it again would take a quarter of the server's one thread.
 import { fetchPage } from '../../database/fetchPage.js';
 import { visibleTo } from './visibility.js';
 import { workColumns } from './workCards.js';
@@ -6,8 +7,14 @@ import { workColumns } from './workCards.js';
 export const RECENT_WORKS = 1000;
 
 const pageWhere = (condition) => `
-  SELECT w.seq, ${workColumns('$3')} FROM works w
+  SELECT w.seq, (SELECT row_to_json(work)::text FROM (SELECT ${workColumns('$3')}) work) AS json
+  FROM works w
   WHERE ${condition} ORDER BY w.seq DESC LIMIT $2`;
+
+const OLDER_BY_AUTHOR = `
+  SELECT seq FROM works
+  WHERE author_id = followed_id AND NOT hidden AND seq < (SELECT min(seq) FROM recent)
+  ORDER BY seq DESC`;
 
 // Someone who follows many fills a page from the most recent works alone. Only when that falls
 // short does the second half run, and ask each followed author for their newest. So neither
@@ -22,23 +29,28 @@ const FOLLOWED_WORKS = `
    WHERE (author_id IN (SELECT followed_id FROM follows WHERE follower_id = $3)) IS TRUE
    ORDER BY seq DESC)
   UNION ALL
-  (SELECT older.seq FROM follows, LATERAL (
-     SELECT seq FROM works
-     WHERE author_id = followed_id AND NOT hidden AND seq < (SELECT min(seq) FROM recent)
-     ORDER BY seq DESC LIMIT $2) older
-   WHERE follower_id = $3 ORDER BY older.seq DESC LIMIT $2)
+  (SELECT older.seq
+   FROM (SELECT followed_id FROM follows WHERE follower_id = $3
+         ORDER BY (${OLDER_BY_AUTHOR} LIMIT 1) DESC NULLS LAST LIMIT $2) last_to_post,
+        LATERAL (${OLDER_BY_AUTHOR} LIMIT $2) older
+   ORDER BY older.seq DESC LIMIT $2)
   LIMIT $2`;
 
 const LATEST = pageWhere(`w.seq < $1 AND ${visibleTo('w', '$3')}`);
 const FOLLOWING = pageWhere(`NOT w.hidden AND w.seq = ANY(ARRAY(${FOLLOWED_WORKS}))`);
 const BY_AUTHOR = pageWhere(`w.seq < $1 AND w.author_id = $4 AND ${visibleTo('w', '$3')}`);
 
-export const listLatest = ({ db }, viewer, page) => fetchPage(db, page, LATEST, [viewer?.id]);
+async function pageText(db, page, sql, values) {
+  const { items, nextCursor } = await fetchPage(db, page, sql, values);
+  return `{"items":[${items.map(({ json }) => json)}],"nextCursor":${JSON.stringify(nextCursor)}}`;
+}
 
-export const listFollowing = ({ db }, viewer, page) => fetchPage(db, page, FOLLOWING, [viewer.id]);
+export const listLatest = ({ db }, viewer, page) => pageText(db, page, LATEST, [viewer?.id]);
+
+export const listFollowing = ({ db }, viewer, page) => pageText(db, page, FOLLOWING, [viewer.id]);
 
 export const listWorksBy = ({ db }, viewer, { userId, ...page }) =>
-  fetchPage(db, page, BY_AUTHOR, [viewer?.id, userId]);
+  pageText(db, page, BY_AUTHOR, [viewer?.id, userId]);
 
 export const listPortfolio = ({ db }, viewer, userId) =>
   db.many(

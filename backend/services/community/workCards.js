@@ -4,8 +4,9 @@ import { mediaUrlSql } from '../media/index.js';
 
 // Subqueries in the select list run only for the rows that are sent, and leave no join to plan.
 export const workColumns = (viewer) => `
-  w.id, w.title, w.caption, w.facts, w.like_count, w.comment_count, w.created_at,
-  w.snapshot IS NOT NULL AS allow_import,
+  w.id, w.title, w.caption, w.facts, w.like_count AS "likeCount", w.comment_count AS "commentCount",
+  to_char(w.created_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') AS "createdAt",
+  w.snapshot IS NOT NULL AS "allowImport",
   w.pinned_at IS NOT NULL AS pinned,
   (SELECT true FROM likes WHERE work_id = w.id AND user_id = ${viewer}) IS TRUE AS liked,
   (SELECT json_build_object('url', ${mediaUrlSql('m.id')}, 'width', m.width, 'height', m.height)
