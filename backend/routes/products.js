@@ -92,7 +92,7 @@ export function productRoutes() {
     validate(
       productId,
       ...productFields,
-      field.integer(body('stockChange'), { min: -MAX_STOCK, max: MAX_STOCK }),
+      field.integer(body('stockAdjustment'), { min: Number.MIN_SAFE_INTEGER }),
     ),
     write((ctx, { user, input }) => updateProduct(ctx, user, input)),
   );

@@ -116,7 +116,7 @@ test('a price or stock that changes at checkout is shown before anything is orde
     '**/checkout',
     async (route) => {
       await changeProduct(operator, dearer, { priceFen: 1400 });
-      await changeProduct(operator, soldOut, { stockChange: -3 });
+      await changeProduct(operator, soldOut, { stockAdjustment: -3 });
       await route.continue();
     },
     { times: 1 },
@@ -134,6 +134,30 @@ test('a price or stock that changes at checkout is shown before anything is orde
   await answerDialog(page, 'Cancel order');
   await tap(page, 'Buy again');
   await expect(button(page, `Remove ${dearer.title}`)).toBeVisible();
+});
+
+test('“Buy now” orders one product and leaves the cart alone', async ({ page }) => {
+  const [operator, buyer] = await Promise.all([makeUser({ isOperator: true }), makeUser()]);
+  const product = await makeProduct(operator);
+  await signIn(page, buyer);
+  await openProduct(page, product);
+  await tap(page, 'Add to cart');
+  await tap(page, 'Quantity: more');
+  await tap(page, 'Buy now');
+  await tap(page, 'Continue');
+  await fillAddress(page);
+  await tap(page, 'Pay ¥25.00 with Alipay');
+  await answerAlipay(page, 'Pay');
+  await tap(page, 'Ask for a refund');
+  await page.getByLabel('What went wrong?').fill('Wrong colour');
+  await tap(page, 'Send');
+  await expect(shownText(page, 'Refund requested: “Wrong colour”')).toBeVisible();
+
+  await tap(page, 'Back');
+  await tap(page, 'Cart');
+  await tap(page, `Remove ${product.title}`);
+  await tap(page, 'Undo');
+  await expect(shownText(page, '1 item · Shipping included')).toBeVisible();
 });
 
 test('a shipped order can be read offline, and confirmed once back online', async ({

@@ -20,7 +20,7 @@ async function shopping({ page, t, open, shot }, { ann, operator }) {
   await shownText(page, products[0].title).tap();
   await tap(page, t('shop.addToCart'));
   await shot('product');
-  await changeProduct(operator, products[1], { stockChange: -products[1].stock });
+  await changeProduct(operator, products[1], { stockAdjustment: -products[1].stock });
   await changeProduct(operator, products[2], { priceFen: 1650 });
   await tap(page, t('shop.cart.title'));
   await shot('cart');

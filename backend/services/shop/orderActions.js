@@ -91,7 +91,7 @@ export const actForBuyer = (context, action, orderId) =>
   });
 
 export const orderPayable = {
-  subject: '豆雀商店订单 Beadlark shop order',
+  subject: '豆雀商城订单 Beadlark shop order',
   async lock(ctx, id) {
     const order = await lockOrder(ctx, id);
     return (

@@ -5,7 +5,7 @@ import { fetchPage } from '../../database/fetchPage.js';
 import { notFound, Refusal } from '../../Refusal.js';
 import { mediaUrl, requireOwnMedia } from '../media/index.js';
 
-const COLUMNS = `id, category, title, description, price_fen, stock, active,
+const COLUMNS = `id, category, title, description, price_fen, stock, stock_adjustment, active,
   ARRAY(SELECT media_id FROM product_pictures WHERE product_id = products.id ORDER BY position)
     AS image_ids`;
 
@@ -81,14 +81,15 @@ export async function createProduct(ctx, operator, product) {
   return setPictures(ctx, operator, id, product.imageIds);
 }
 
-/** Stock comes as a change, so that sales made while the form was open are not undone. */
-export async function updateProduct(ctx, operator, { productId, stockChange, ...product }) {
+/** Stock moves by as much as its adjustment does, so sales made while the form was open are not undone. */
+export async function updateProduct(ctx, operator, { productId, stockAdjustment, ...product }) {
   const found = await ctx.db.run(
     `UPDATE products
      SET category = $1, title = $2, description = $3, search_text = $4, price_fen = $5, active = $6,
-         stock = least(greatest(stock + $7, 0), ${MAX_STOCK})
+         stock = least(greatest(stock + $7::bigint - stock_adjustment, 0), ${MAX_STOCK}),
+         stock_adjustment = $7
      WHERE id = $8`,
-    [...valuesOf(product), stockChange, productId],
+    [...valuesOf(product), stockAdjustment, productId],
   );
   if (!found) throw notFound();
   return setPictures(ctx, operator, productId, product.imageIds);

@@ -9,7 +9,7 @@ const page = async (query, caller = server.guest, path = '/products') =>
   (await caller.get(`${path}?${new URLSearchParams(query)}`).expect(200)).body;
 const titles = async (...request) => (await page(...request)).items.map(({ title }) => title);
 const change = (product, changes) =>
-  operator.put(`/admin/products/${product.id}`, { ...product, stockChange: 0, ...changes });
+  operator.put(`/admin/products/${product.id}`, { ...product, ...changes });
 
 beforeAll(async () => {
   operator = await server.makeUser({ isOperator: true });
@@ -42,14 +42,24 @@ test('an edit keeps the sales made meanwhile, and leaves orders as they were bou
   const product = await makeProduct(server);
   const order = await placeOrder(server, { product });
   const imageIds = [(await operator.upload()).id];
-  await change(product, { title: 'Blue refill', priceFen: 500, stockChange: 5, imageIds }).expect(
-    200,
-  );
+  await change(product, {
+    title: 'Blue refill',
+    priceFen: 500,
+    stockAdjustment: 5,
+    imageIds,
+  }).expect(200);
 
   expect(await stockOf(server, product)).toBe(13);
   const [line] = (await order.read()).lines;
   expect(line).toMatchObject({ title: 'Red refill', priceFen: 1999, image: product.images[0] });
   await order.buyer.get(line.image).expect(200);
+});
+
+test('a restock that is saved again, with other changes, counts once', async () => {
+  const product = await makeProduct(server);
+  await change(product, { stockAdjustment: 5 }).expect(200);
+  await change(product, { stockAdjustment: 5, title: 'Blue refill' }).expect(200);
+  expect(await stockOf(server, product)).toBe(15);
 });
 
 test('a product taken off sale is hidden with its pictures', async () => {

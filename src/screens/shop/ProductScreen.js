@@ -35,9 +35,8 @@ const PROMISES = {
   refund: 'shield-checkmark-outline',
 };
 
-function Details({ product, children }) {
+function Details({ product, isWide, buttons, children }) {
   const { t } = useTranslation();
-  const isWide = useIsWide();
   return (
     <View style={[styles.stack, isWide && styles.sideBySide]}>
       <View style={isWide && styles.half}>
@@ -55,6 +54,7 @@ function Details({ product, children }) {
           {children}
           {Boolean(product.description) && <Text tone="muted">{product.description}</Text>}
         </Card>
+        {isWide && buttons}
         <Card>
           {Object.entries(PROMISES).map(([name, icon]) => (
             <Row key={name} gap={space.md}>
@@ -77,6 +77,7 @@ export function ProductScreen({ navigation, route }) {
   const add = useAddToCart();
   const signInFirst = useSignInFirst();
   const browse = useBrowseAction();
+  const isWide = useIsWide();
   const [wanted, setWanted] = useState(1);
   const product = query.data;
   const isGone = query.error?.code === 'shop.productGone';
@@ -96,7 +97,7 @@ export function ProductScreen({ navigation, route }) {
   const quantity = Math.min(wanted, mostOf(product));
   const buyNow = () =>
     signInFirst(() => navigation.navigate('Checkout', { lines: [lineFor(product, quantity)] }));
-  const footer =
+  const buttons =
     quantity === 0 ? (
       <Button {...browse} />
     ) : (
@@ -115,11 +116,12 @@ export function ProductScreen({ navigation, route }) {
       scroll
       title={t(`shop.categories.${product.category}`)}
       actions={<CartButton />}
-      footer={footer}
+      width="full"
+      footer={!isWide && buttons}
       refreshControl={<PullToRefresh query={query} />}
     >
       <QueryOfflineBanner query={query} />
-      <Details product={product}>
+      <Details product={product} isWide={isWide} buttons={buttons}>
         {quantity > 0 && (
           <Row spread>
             <Text variant="label">{t('shop.quantity')}</Text>

@@ -24,7 +24,7 @@ export const makeProduct = async ({ api }, traits) =>
   });
 
 export const changeProduct = ({ api }, product, changes) =>
-  api.put(`/admin/products/${product.id}`, { ...product, stockChange: 0, ...changes });
+  api.put(`/admin/products/${product.id}`, { ...product, ...changes });
 
 export async function makePaidOrder({ api }, product) {
   const order = await api.post('/checkout', { lines: [lineFor(product, 1)], address: ADDRESS });

@@ -65,9 +65,12 @@ export function ProductFormScreen({ navigation, route }) {
 
   const save = form.submit(async ({ pictures, stock, ...rest }) => {
     const fields = { ...rest, imageIds: pictures.map(({ id }) => id) };
-    if (product)
-      await shopApi.updateProduct(product.id, { ...fields, stockChange: stock - product.stock });
-    else await shopApi.createProduct({ ...fields, stock });
+    if (product) {
+      const stockAdjustment = product.stockAdjustment + stock - product.stock;
+      await shopApi.updateProduct(product.id, { ...fields, stockAdjustment });
+    } else {
+      await shopApi.createProduct({ ...fields, stock });
+    }
     showToast(t('shop.admin.saved'));
     release();
     navigation.goBack();
