@@ -1,5 +1,8 @@
 // Real touches through Chromium's debugging protocol, at points `{ x, y }` of the page.
 
+// A finger that leaves at speed starts a fling, and Chromium spends the next tap on stopping it.
+const REST_MS = 100;
+
 export async function createFingers(page) {
   const session = await page.context().newCDPSession(page);
   const send = (type, points) =>
@@ -23,6 +26,7 @@ export async function createFingers(page) {
     async sweep([first, second, ...rest]) {
       await Promise.all([down(...first), move(...second)]);
       for (const frame of rest) await move(...frame);
+      await page.waitForTimeout(REST_MS);
       await up();
     },
   };

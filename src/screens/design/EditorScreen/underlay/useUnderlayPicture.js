@@ -2,9 +2,12 @@
 import { useEffect, useState } from 'react';
 import { device } from '../../../../services/device.js';
 import { loadImage, pixelsOf } from '../../../../services/pictures/pixels.js';
+import { useLastSync } from '../../../../stores/syncStore.js';
 
-// A pattern from the cloud arrives before its picture does.
-const LOOK_AGAIN_MS = 2000;
+async function loadKept(file) {
+  const uri = await device.files.uriOf(file);
+  return uri && loadImage(uri);
+}
 
 /** Gives `{ image, pixels, missing }`, none of them set while it loads. */
 export function useUnderlayPicture(file, visible) {
@@ -13,25 +16,19 @@ export function useUnderlayPicture(file, visible) {
 
   useEffect(() => {
     if (!file) return;
-    let wanted = true;
-    let timer;
-    const settle = (found) =>
-      wanted &&
-      setLoaded((last) =>
-        !found && last.missing && last.file === file
-          ? last
-          : { file, image: found, missing: !found },
-      );
-    async function find() {
-      const uri = await device.files.uriOf(file);
-      if (!uri && wanted) timer = setTimeout(look, LOOK_AGAIN_MS);
-      return uri && loadImage(uri);
+    let isSought = true;
+    async function look() {
+      const found = await loadKept(file).catch(() => null);
+      if (!isSought) return;
+      isSought = !found;
+      setLoaded({ file, image: found, missing: !found });
     }
-    const look = () => find().then(settle, () => settle(null));
     look();
+    // A pattern from the cloud arrives before its picture does.
+    const stopListening = useLastSync.subscribe(() => isSought && look());
     return () => {
-      wanted = false;
-      clearTimeout(timer);
+      isSought = false;
+      stopListening();
     };
   }, [file]);
 
