@@ -47,6 +47,13 @@ export const meanRgb = (red, green, blue, weight) =>
 export const lumaOf = (pixel) =>
   (77 * (pixel & 255) + 150 * ((pixel >> 8) & 255) + 29 * ((pixel >> 16) & 255)) >> 8;
 
+// Transparency is lighter than white, so that even a pale line stands out against it.
+export const CLEAR_LEVEL = 320;
+
+/** A pixel's brightness with its alpha counted in, from 0 for black to CLEAR_LEVEL. */
+export const levelOf = (pixel) =>
+  CLEAR_LEVEL - (((CLEAR_LEVEL - lumaOf(pixel)) * ((pixel >>> 24) + 1)) >> 8);
+
 /** A Map from each of a mosaic's colors to its number of cells, or null if there are over `limit`. */
 export function* countUses(colors, limit) {
   const uses = new Map();

@@ -1,4 +1,5 @@
 // What the user can set for a conversion, with the defaults and the ranges.
+import { clamp } from '../clamp.js';
 import { DEFAULT_PALETTE_ID, getPalette } from '../palettes/index.js';
 import { DEFAULT_BOARD_ID } from '../pattern/boards.js';
 import { MAX_WIDTH } from '../pattern/limits.js';
@@ -56,7 +57,7 @@ export function completeSettings(given) {
     settings[name] = given[name] ?? fallback;
   }
   for (const [name, { min, max }] of Object.entries(LIMITS)) {
-    settings[name] = Math.min(max, Math.max(min, Math.round(settings[name])));
+    settings[name] = clamp(Math.round(settings[name]), min, max);
   }
   return settings;
 }

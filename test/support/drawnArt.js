@@ -56,8 +56,12 @@ export const FISH = [
   '.......kk.......',
 ];
 
-/** Rows of ink letters, enlarged, with a margin in pixels and optionally ruled lines. */
-export function drawSprite(rows, inks, { scale = 1, margin = 0, ruling, ...options } = {}) {
+/** Rows of ink letters, enlarged, with a margin in pixels and optionally ruling and shapes `around` it. */
+export function drawSprite(
+  rows,
+  inks,
+  { scale = 1, margin = 0, ruling, around = '', ...options } = {},
+) {
   const at = (cell) => margin + Math.round(cell * scale);
   const [right, bottom] = [at(rows[0].length), at(rows.length)];
   const box = (x, y, toX, toY, fill) =>
@@ -72,5 +76,5 @@ export function drawSprite(rows, inks, { scale = 1, margin = 0, ruling, ...optio
     shapes.push(box(margin, at(y), right, at(y) + 1, ruling));
   }
   const [size, height] = [right + margin, bottom + margin];
-  return drawArt(shapes.join(''), { size, height, view: `${size} ${height}`, ...options });
+  return drawArt(around + shapes.join(''), { size, height, view: `${size} ${height}`, ...options });
 }

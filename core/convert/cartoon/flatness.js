@@ -16,7 +16,7 @@ export function flatnessOf({ flats, edges, textures }) {
   const subject = calm + grainy + edges + textures;
 
   const isSmoothShading = edges < subject * 0.03 && total(flats.slice(12)) > subject * 0.1;
-  if (edges === 0 || isSmoothShading) return 0;
+  if (edges === 0 || isSmoothShading || ground + calm < subject * 0.1) return 0;
   // A small photo is full of edges too, but has no plain ground.
   const edgeWeight = ground > subject / 4 ? 1.4 : 0.5;
   return (2 * calm + edgeWeight * edges) / (1 + textures + grainy / 2);

@@ -1,19 +1,13 @@
 // Which ink a dark line was drawn in.
-import { lumaOf } from '../raster.js';
+import { levelOf } from '../raster.js';
 import { NO_INK } from './readDrawing.js';
 import { distanceToBlend, toneOf } from './tones.js';
 
-// Transparency is lighter than white, so that even a pale line stands out against it.
-export const CLEAR_LEVEL = 320;
 // In pixels. A line thinner than this is nowhere its full color.
 const SOLID_THICKNESS = 3;
 const MIN_HAIRLINE_DEPTH = 40;
 const MIN_HAIRLINE_COVER = 0.25;
 const OPAQUE = 0xff000000;
-
-/** A pixel's brightness, from 0 for black to CLEAR_LEVEL. */
-export const levelOf = (pixel) =>
-  CLEAR_LEVEL - (((CLEAR_LEVEL - lumaOf(pixel)) * ((pixel >>> 24) + 1)) >> 8);
 
 /**
  * The ink of the dip that a scan found `at` a pixel, between the pixels `before` and `after`, or

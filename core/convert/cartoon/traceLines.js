@@ -1,8 +1,8 @@
 // Keeps thin lines unbroken, as font rasterisers do: wherever a line passes between the centers of
 // two cells, the nearer cell takes its ink. So no fill can leak through an outline.
-import { neighborOffsets } from '../raster.js';
+import { CLEAR_LEVEL, levelOf, neighborOffsets } from '../raster.js';
 import { findDips } from './findDips.js';
-import { CLEAR_LEVEL, levelOf, lineInk } from './lineInk.js';
+import { lineInk } from './lineInk.js';
 import { NO_INK } from './readDrawing.js';
 
 // In cells. Anything thicker wins its cells by vote.

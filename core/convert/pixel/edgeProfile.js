@@ -3,6 +3,7 @@
 const MAX_LINES = 160;
 // A busy picture shows its grid, or its lack of one, in fewer lines than that.
 const ENOUGH_CHANGES = 24000;
+const MIN_RULING_HITS = 8;
 const NOISE = 10;
 const STRONG = 128;
 const GOLDEN = (Math.sqrt(5) - 1) / 2;
@@ -49,8 +50,10 @@ export function* edgeProfile({ width, height, pixels }, across) {
 
 /** Only the edges that run much further than those around them: a chart's ruling, not its codes. */
 export function rulingOf(hits) {
+  const fewest = Math.max(MIN_RULING_HITS, Math.max(...hits) / 4);
   return hits.map((count, at) => {
-    const most = count && Math.max(...hits.slice(Math.max(0, at - 20), at + 21));
+    if (count < fewest) return 0;
+    const most = Math.max(...hits.slice(Math.max(0, at - 20), at + 21));
     return Math.max(0, 5 * count - 3 * most);
   });
 }

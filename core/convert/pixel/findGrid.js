@@ -7,26 +7,28 @@ import { findPeriods } from './periods.js';
 const MIN_CELLS = 4;
 const MIN_FIT = 0.5;
 const CLEAN_FIT = 0.85;
-const CHART_FIT = 0.7;
-const MIN_CHART_PITCH = 9;
+const SQUARE = 1.03;
 // Old consoles had pixels that are not square.
 const MAX_STRETCH = 1.35;
 
-/** `{across, down, isSure}` with the lines of each axis, or null if the picture shows no grid. */
+/** `{across, down}` with the lines of each axis, or null if the picture shows no grid. */
 export function* findGrid(raster) {
   const across = yield* between(0, 0.3, edgeProfile(raster, true));
   const down = yield* between(0.3, 0.6, edgeProfile(raster, false));
   const grid = yield* between(0.6, 0.8, bestGrid(across.strengths, down.strengths));
-  if (grid?.isSure && Math.min(grid.across.fit, grid.down.fit) > CLEAN_FIT) return grid;
+  if (grid && Math.min(grid.across.fit, grid.down.fit) > CLEAN_FIT) return grid;
 
   // The codes printed in a bead chart's cells are edges off the grid, so look at the ruling alone.
   const ruled = yield* between(0.8, 1, bestGrid(rulingOf(across.hits), rulingOf(down.hits)));
-  const isChart =
-    ruled?.isSure &&
-    Math.min(ruled.across.fit, ruled.down.fit) > CHART_FIT &&
-    ruled.across.pitch > MIN_CHART_PITCH;
-  return isChart ? ruled : grid;
+  return ruled && isChart(ruled) ? { ...ruled, isChart: true } : grid;
 }
+
+const isChart = (grid) =>
+  stretchOf(grid) < SQUARE &&
+  [grid.across, grid.down].every(
+    (lines) =>
+      lines.pitch > 9 && lines.fit > 0.7 && lines.lineCount >= 10 && usedShare(lines) > 0.9,
+  );
 
 function* bestGrid(acrossProfile, downProfile) {
   const acrosses = yield* between(0, 0.5, candidateLines(acrossProfile));
@@ -38,18 +40,20 @@ function* bestGrid(acrossProfile, downProfile) {
     .filter((grid) => stretchOf(grid) < MAX_STRETCH);
   if (grids.length === 0) return null;
   const fitOf = (grid) =>
-    (grid.across.peakFit + grid.down.peakFit) * (stretchOf(grid) < 1.03 ? 1 : 0.95);
+    (grid.across.peakFit + grid.down.peakFit) * (stretchOf(grid) < SQUARE ? 1 : 0.95);
   // Half the true pitch explains the edges just as well, so of the good fits take the widest.
   const good = 0.93 * Math.max(...grids.map(fitOf));
   const area = ({ across, down }) => across.pitch * down.pitch;
   const grid = grids
     .filter((other) => fitOf(other) >= good)
     .reduce((widest, other) => (area(other) > area(widest) ? other : widest));
-  return { ...grid, isSure: isConvincing(grid) };
+  return isConvincing(grid) ? grid : null;
 }
 
 const stretchOf = ({ across, down }) =>
   Math.max(across.pitch / down.pitch, down.pitch / across.pitch);
+
+const usedShare = ({ lineCount, firstLine, lastLine }) => lineCount / (lastLine - firstLine + 1);
 
 function* candidateLines(profile) {
   const peaks = peaksOf(profile);
@@ -64,12 +68,13 @@ function* candidateLines(profile) {
 }
 
 /** A flag or a logo has a few straight edges that fit some grid by luck. Pixel art has many. */
-function isConvincing({ across, down }) {
-  const both = (measure) => (measure(across) + measure(down)) / 2;
+function isConvincing(grid) {
+  const both = (measure) => (measure(grid.across) + measure(grid.down)) / 2;
   const lineCount = both((lines) => lines.lineCount);
-  const used = lineCount / both(({ firstLine, lastLine }) => lastLine - firstLine + 1);
+  const used = both(usedShare);
   const fit = both((lines) => lines.fit);
-  const peakFit = both((lines) => lines.peakFit);
   if (lineCount < 5 || used < 0.5) return false;
-  return lineCount < 9 ? fit > CLEAN_FIT : fit > 0.55 && peakFit > 0.7;
+  if (stretchOf(grid) > SQUARE) return fit > 0.95 && used > 0.7;
+  if (lineCount < 9 || used < 0.75 || grid.across.pitch < 2.5) return fit > CLEAN_FIT;
+  return fit > 0.55 && both((lines) => lines.peakFit) > 0.7;
 }

@@ -1,24 +1,31 @@
 // Which part of the picture a pixel grid covers, and in how many cells.
+import { clamp } from '../../clamp.js';
 import { MAX_HEIGHT, MAX_WIDTH } from '../../pattern/limits.js';
 import { wholeRect } from '../raster.js';
 
-/** `{rect, columns, rows}` for the lines found, or null if even the art alone is too large. */
-export function cellsOfGrid(raster, { across, down }) {
-  const x = spanOf(across, raster.width, MAX_WIDTH);
-  const y = spanOf(down, raster.height, MAX_HEIGHT);
-  if (!x || !y) return null;
-  const rect = { x: x.start, y: y.start, width: x.length, height: y.length };
-  return { rect, columns: x.count, rows: y.count };
+/** `{rect, columns, rows}` for the lines found in `frame`, or null if even the art alone is too large. */
+export function cellsOfGrid(frame, { across, down }) {
+  for (const linesOf of [linesWithMargins, linesOfArt]) {
+    const [left, right] = linesOf(across, frame.width);
+    const [top, bottom] = linesOf(down, frame.height);
+    const [columns, rows] = [right - left, bottom - top];
+    if (columns > MAX_WIDTH || rows > MAX_HEIGHT) continue;
+    const rect = {
+      x: frame.x + across.offset + left * across.pitch,
+      y: frame.y + down.offset + top * down.pitch,
+      width: columns * across.pitch,
+      height: rows * down.pitch,
+    };
+    return { rect, columns, rows };
+  }
+  return null;
 }
 
-function spanOf({ pitch, offset, firstLine, lastLine }, length, maxCount) {
-  // Rounding keeps the cells that are at least half inside the picture.
-  const withMargins = [Math.round(-offset / pitch), Math.round((length - offset) / pitch)];
-  const lines = [withMargins, [firstLine, lastLine]].find(([from, to]) => to - from <= maxCount);
-  if (!lines) return null;
-  const count = lines[1] - lines[0];
-  return { start: offset + lines[0] * pitch, length: count * pitch, count };
-}
+// Rounding keeps the cells that are at least half inside the picture.
+const linesWithMargins = ({ pitch, offset }, length) =>
+  [0, length].map((edge) => Math.round((edge - offset) / pitch));
+
+const linesOfArt = ({ firstLine, lastLine }) => [firstLine, lastLine];
 
 /** One cell for each of the picture's own pixels, or null if that is too large. */
 export const cellsOfPixels = (raster) =>
@@ -29,7 +36,7 @@ export const cellsOfPixels = (raster) =>
 /** The cells as the user has corrected them. */
 export function correctCells(raster, found, { columns, rows, shiftX = 0, shiftY = 0 }) {
   const correct = (wanted, maxCount, shift, [foundCount, start, length], wholeLength) => {
-    const count = Math.min(maxCount, Math.max(1, Math.round(wanted)));
+    const count = clamp(Math.round(wanted), 1, maxCount);
     // Doubling or halving keeps the lines that were found. Any other count says they were wrong.
     const keepsLines = count % foundCount === 0 || foundCount % count === 0;
     const [from, size] = keepsLines ? [start, length] : [0, wholeLength];

@@ -36,6 +36,15 @@ test.each([
   expect(Math.abs(result.sourceRect.width - 16 * scale)).toBeLessThan(1);
 });
 
+test('a sprite is found among the bars, frame and caption of a screenshot', async () => {
+  const letters = Array.from({ length: 24 }, (_, i) => `M${40 + i * 9 + (i % 4)} 262v16`);
+  const around = `<rect width="100%" height="37" fill="#333333"/>
+    <path d="M9 47h318v240H9z${letters.join('')}" fill="none" stroke="#000000" stroke-width="3"/>`;
+  const options = { scale: 11.3, margin: 80, ground: SKY, quality: 80, around };
+  const result = convert(await drawSprite(FISH, FISH_INKS, options), { removeBackground: true });
+  expect(spell(result)).toEqual(FISH);
+});
+
 test('shades that share a nearest bead still get a bead each', async () => {
   const inks = { ...FISH_INKS, b: '#00FF00', r: '#00F400' };
   expect(beadFor(inks.b)).toBe(beadFor(inks.r));
@@ -61,6 +70,7 @@ test('a picture with no grid is read at the width asked for', async () => {
 test.each([
   ['two halves', (x) => x < 80],
   ['a cross', (x, y) => Math.abs(x - 80) < 16 || Math.abs(y - 80) < 16],
+  ['a disc with a hard edge', (x, y) => Math.hypot(x - 80, y - 80) < 16],
   ['chequers', (x, y) => ((x / 20) ^ (y / 20)) & 1],
 ])('%s in red and white is not taken for pixel art', (_, isRed) => {
   const picture = paint(160, 160, (x, y) =>
@@ -69,4 +79,10 @@ test.each([
   const result = convert(picture, { width: 40, maxColors: 2 });
   expect(result.width).toBe(40);
   expect(beadsIn(result)).toHaveLength(2);
+});
+
+test('a small icon with soft edges and few colors is a cartoon', async () => {
+  const box =
+    '<rect x="17" y="17" width="66" height="66" fill="#92D3F5" stroke="#000" stroke-width="2.7"/>';
+  expect(convert(await drawArt(box, { size: 100 })).style).toBe('cartoon');
 });

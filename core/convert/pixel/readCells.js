@@ -1,4 +1,5 @@
 // Reads one color from the middle of each cell of a pixel grid.
+import { clamp } from '../../clamp.js';
 import { channelGap, lumaOf, meanRgb, NO_COLOR, pixelToRgb } from '../raster.js';
 import { between } from '../stages.js';
 import { mergeShades } from './mergeShades.js';
@@ -15,6 +16,7 @@ export function* readCells(raster, { rect, width, height, maxSamples }) {
   const rows = samplePositions(rect.y, rect.height, height, raster.height, perSide);
   const { pixels, width: stride } = raster;
   const colors = new Int32Array(width * height);
+  const pitch = rect.width / width;
   const samples = [];
   const noise = { sum: 0, cells: 0 };
   for (let row = 0, cell = 0; row < height; row++) {
@@ -35,12 +37,13 @@ export function* readCells(raster, { rect, width, height, maxSamples }) {
       if (count * 2 < xs.length * ys.length) colors[cell] = NO_COLOR;
       else if (differences === 0) colors[cell] = pixelToRgb(samples[0]);
       else colors[cell] = typicalColor(samples, count, noise);
+      if (count === 1 && pitch > 1.9) addLoneNoise(pixels, ys[0] * stride + xs[0], noise);
     }
     yield (0.7 * row) / height;
   }
   const mosaic = { width, height, colors };
-  if (noise.cells === 0) return mosaic;
-  const pitch = rect.width / width;
+  // A few odd cells, as at the picture's edge, do not make a clean picture noisy.
+  if (noise.cells < Math.min(width, height)) return mosaic;
   return yield* between(0.7, 1, mergeShades(mosaic, { noise: noise.sum / noise.cells, pitch }));
 }
 
@@ -51,9 +54,19 @@ function samplePositions(start, length, cellCount, limit, most) {
   const step = Math.max(1, inner / count);
   return Array.from({ length: cellCount }, (_, cell) => {
     const first = start + (cell + 0.5) * pitch - ((count - 1) * step) / 2;
-    const at = (i) => Math.min(limit - 1, Math.max(0, Math.floor(first + i * step)));
+    const at = (i) => clamp(Math.floor(first + i * step), 0, limit - 1);
     return Array.from({ length: count }, (__, i) => at(i));
   });
+}
+
+/** A small cell has room for one sample only, but a pixel beside that lies in the same cell. */
+function addLoneNoise(pixels, at, noise) {
+  const pixel = pixels[at];
+  const gap = Math.min(channelGap(pixel, pixels[at - 1]), channelGap(pixel, pixels[at + 1]));
+  if (gap === 0) return;
+  // Next-door pixels differ less than those a cell apart.
+  noise.sum += 2 * gap;
+  noise.cells++;
 }
 
 const lumaCounts = new Uint8Array(256);
