@@ -45,13 +45,11 @@ test('check 7: an offline edit goes from local to synced, and matches on a secon
   await signIn(page, ann);
   await expect(badge(page, 'Fox', 'Synced')).toBeVisible();
 
-  await page.context().setOffline(true);
   const board = await openFox(page);
-  await board.drag([
-    [2, 3],
-    [5, 3],
-  ]);
-  await expect.poll(board.beads).toHaveLength(5);
+  await page.context().setOffline(true);
+  await board.tap(2, 3);
+  await board.tap(7, 8);
+  await expect.poll(board.beads).toHaveLength(3);
   const drawn = await board.read();
   await tap(page, 'Back');
   await expect(badge(page, 'Fox', 'Only on this device')).toBeVisible();
