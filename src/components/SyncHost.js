@@ -17,7 +17,8 @@ export function SyncHost() {
       usePatterns.subscribe(({ records }, before) => {
         const isNew = (id) => before.records[id]?.sync?.conflict === null;
         const patternId = idsInState(records, 'conflict').find(isNew);
-        if (!patternId) return;
+        // The pattern list has a banner of its own.
+        if (!patternId || navigation.getCurrentRoute()?.name === 'Design') return;
         const onPress = () => navigation.navigate('Conflict', { patternId });
         showToast(t('sync.conflictIn', { title: records[patternId].title }), {
           action: { label: t('sync.compare'), onPress },

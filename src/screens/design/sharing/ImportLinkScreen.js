@@ -87,6 +87,7 @@ export function ImportLinkScreen({ navigation }) {
           placeholder="http://xhslink.com/…"
           autoCapitalize="none"
           autoCorrect={false}
+          onFocus={() => setFailure(null)}
           {...form.field('text')}
         />
         <PasteButton variant="soft" disabled={importing} onPaste={importFrom} />

@@ -94,5 +94,5 @@ const useStyles = makeStyles((theme) => ({
   },
   code: { fontSize: 30, letterSpacing: 2 },
   buttons: { marginTop: space.sm },
-  half: { flexGrow: 1 },
+  half: { flexGrow: 1, paddingHorizontal: space.md },
 }));
