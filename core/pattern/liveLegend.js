@@ -1,7 +1,5 @@
 // The legend of a pattern that is being edited.
-
-// Above the index of any palette's last color.
-const INDEX_LIMIT = 512;
+import { INDEX_LIMIT } from './countColors.js';
 
 /** The number of beads at each color index. */
 export function countsOf(legend) {

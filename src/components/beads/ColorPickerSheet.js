@@ -34,10 +34,10 @@ function useItems(colors, recent, query) {
   return [{ family: 'found', colors: found }, ...namedHues].flatMap(itemsOf);
 }
 
-function ColorGrid({ colors, recent, selected, onPick, noteFor = (color) => color.name }) {
+function ColorGrid({ colors, recent, selected, onPick }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const narrowest = colors.some(noteFor) ? 74 : 60;
+  const narrowest = colors.some((color) => color.name) ? 74 : 60;
   const columns = Math.floor(Math.min(540, useWindowDimensions().width) / narrowest);
   const items = useItems(colors, recent, query);
   return (
@@ -66,7 +66,7 @@ function ColorGrid({ colors, recent, selected, onPick, noteFor = (color) => colo
             ) : (
               <BeadButton
                 color={color}
-                note={noteFor(color)}
+                note={color.name}
                 selected={selected.includes(color.index)}
                 onPress={() => onPick(color)}
               />
@@ -79,17 +79,10 @@ function ColorGrid({ colors, recent, selected, onPick, noteFor = (color) => colo
 }
 
 /** `selected` lists color indexes, and `recent` colors come first. It stays open after `onPick(color)`. */
-export function ColorPickerSheet({
-  colors,
-  recent = [],
-  selected = [],
-  onPick,
-  noteFor,
-  ...sheet
-}) {
+export function ColorPickerSheet({ colors, recent = [], selected = [], onPick, ...sheet }) {
   return (
     <Sheet tall scroll={false} {...sheet}>
-      <ColorGrid {...{ colors, recent, selected, onPick, noteFor }} />
+      <ColorGrid {...{ colors, recent, selected, onPick }} />
     </Sheet>
   );
 }

@@ -7,18 +7,22 @@ import { Header } from '../../../../components/Header.js';
 import { IconButton } from '../../../../components/IconButton.js';
 import { ActionSheet } from '../../../../components/overlays/ActionSheet.js';
 import { useSheet } from '../../../../hooks/useSheet.js';
+import { TOUCH_SIZE } from '../../../../theme/index.js';
 import { useEditor, useEditorState } from '../editorContext.js';
-import { useNextSteps } from '../useNextSteps.js';
+import { useNextSteps, useSaveAndOpen } from '../useNextSteps.js';
 import { RepeatButton } from './RepeatButton.js';
 
-const ROOM_FOR_SIZE = 360;
+const ROOM_FOR_TITLE = 96;
+const ROOM_FOR_SIZE = 110;
+// Back, undo, redo and the two menus, with the bar's margins.
+const ALWAYS_TAKEN = 5 * TOUCH_SIZE + 14;
 const FULL_BLEED = { borderRadius: 0 };
 
-function SizeAndSaveState() {
+function SizeAndSaveState({ showsSize }) {
   const { t } = useTranslation();
   const size = useEditorState(({ pattern }) => `${pattern.width}×${pattern.height}`);
   const saveState = t(`editor.saveStates.${useEditorState((state) => state.saveState)}`);
-  return useWindowDimensions().width < ROOM_FOR_SIZE ? saveState : `${size} · ${saveState}`;
+  return showsSize ? `${size} · ${saveState}` : saveState;
 }
 
 function SaveFailure() {
@@ -54,6 +58,10 @@ function NextStepsMenu() {
 export function EditorHeader({ title, children }) {
   const { t } = useTranslation();
   const editor = useEditor();
+  const saveAndOpen = useSaveAndOpen();
+  const spare = useWindowDimensions().width - ALWAYS_TAKEN;
+  const showsExport = spare - TOUCH_SIZE >= ROOM_FOR_TITLE;
+  const showsSize = spare - (showsExport ? TOUCH_SIZE : 0) >= ROOM_FOR_SIZE;
   const actions = (
     <>
       <TravelButton
@@ -68,13 +76,24 @@ export function EditorHeader({ title, children }) {
         isPossible={canRedo}
         onStep={editor.redo}
       />
+      {showsExport && (
+        <IconButton
+          icon="download-outline"
+          label={t('editor.exportPattern')}
+          onPress={() => saveAndOpen('Export')}
+        />
+      )}
       <NextStepsMenu />
       {children}
     </>
   );
   return (
     <>
-      <Header title={title} subtitle={<SizeAndSaveState />} actions={actions} />
+      <Header
+        title={title}
+        subtitle={<SizeAndSaveState showsSize={showsSize} />}
+        actions={actions}
+      />
       <SaveFailure />
     </>
   );
