@@ -14,7 +14,8 @@ export const MAX_SIDE = 4096;
 // The smallest cell in which a four-character code still reads.
 const MIN_CELL = 24;
 const MAX_CELL = 56;
-const CHART_SIDE = 1750;
+const CHART_SIDE = 1600;
+const OVERVIEW_SIDE = 1000;
 const MIN_CONTENT_WIDTH = 900;
 const MARGIN = 48;
 const GUTTER = 40;
@@ -58,7 +59,7 @@ const chartOf = (pattern, region, cell) => ({
 });
 
 function overviewOf(pattern, parts) {
-  const cell = Math.floor(1200 / Math.max(pattern.width, pattern.height));
+  const cell = Math.ceil(OVERVIEW_SIDE / Math.max(pattern.width, pattern.height));
   return {
     width: pattern.width * cell,
     height: pattern.height * cell + GAP,

@@ -5,7 +5,7 @@ import { readText } from '../text/readText.js';
 import { getBead } from './beads.js';
 import { isCount } from './quantities.js';
 
-export const MAX_NAME_LENGTH = 40;
+const MAX_NAME_LENGTH = 40;
 const DEFAULT_LOW_THRESHOLD = 200;
 const THRESHOLD_PREFIX = 'low:';
 const LAST_DATE = 8.64e15;

@@ -5,7 +5,7 @@ import { readNumber } from '../text/readNumber.js';
 export const UNITS = ['count', 'grams'];
 export const MAX_COUNT = 10_000_000;
 export const DEFAULT_WASTE_PERCENT = 5;
-export const MAX_WASTE_PERCENT = 100;
+const MAX_WASTE_PERCENT = 100;
 
 export const isCount = (value) => Number.isInteger(value) && value >= 0 && value <= MAX_COUNT;
 

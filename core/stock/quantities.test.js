@@ -1,7 +1,14 @@
 // The roundings, against exact arithmetic.
 import fc from 'fast-check';
 import { getPalette, PALETTES } from '../palettes/index.js';
-import { gramsOf, MAX_COUNT, neededCount, readAmount, readWastePercent } from './quantities.js';
+import {
+  gramsOf,
+  MAX_COUNT,
+  neededCount,
+  readAdjustment,
+  readAmount,
+  readWastePercent,
+} from './quantities.js';
 
 const midi = getPalette('hama-midi');
 const grams = (typed, options) =>
@@ -32,6 +39,13 @@ test.each([
 test('a weight below one bead adds nothing, but a recount may be zero', () => {
   expect(() => grams('0.05')).toThrow('inventory.lessThanABead');
   expect(grams('0', { allowZero: true })).toBe(0);
+});
+
+test('an adjustment sets a total or takes beads out, but no more than there are', () => {
+  const adjust = (typed, mode) =>
+    readAdjustment(typed, { mode, onHand: 50, unit: 'count', language: 'en' });
+  expect([adjust('0', 'recount'), adjust('50', 'takeOut')]).toEqual([{ count: 0 }, { delta: -50 }]);
+  expect(() => adjust('51', 'takeOut')).toThrow('inventory.notThatMany');
 });
 
 test('grams are the nearest tenth, and halves round up', () => {

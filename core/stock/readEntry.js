@@ -7,7 +7,7 @@ import { getBead } from './beads.js';
 import { isTime } from './fields.js';
 import { isCount } from './quantities.js';
 
-export const MAX_NOTE_LENGTH = 100;
+const MAX_NOTE_LENGTH = 100;
 const MAX_LINES = 400;
 
 /** A manual adjustment always says why. */

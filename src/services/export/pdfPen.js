@@ -12,9 +12,9 @@ const ASCENT = 1.08;
 const round = (value) => Math.round(value * 1e4) / 1e4;
 const numbers = (...values) => values.map(round).join(' ');
 
-function fill(ink) {
+function channels(ink) {
   const rgb = hexToRgb(ink);
-  return `${numbers((rgb >> 16) / 255, ((rgb >> 8) & 255) / 255, (rgb & 255) / 255)} rg`;
+  return numbers((rgb >> 16) / 255, ((rgb >> 8) & 255) / 255, (rgb & 255) / 255);
 }
 
 function remember(cache, key, make) {
@@ -30,6 +30,7 @@ export function createPageWriter({ context }, font, lettering) {
   const characters = new Set(font.getCharacterSet());
   const spellings = new Map();
   const pictures = new Map();
+  const forms = new Map();
 
   const addStream = (bytes, entries) =>
     context.register(
@@ -65,12 +66,12 @@ export function createPageWriter({ context }, font, lettering) {
     };
     draw({
       rect: (x, y, width, height, ink) =>
-        operators.push(`${fill(ink)} ${numbers(x, y, width, height)} re f`),
+        operators.push(`${channels(ink)} rg ${numbers(x, y, width, height)} re f`),
 
       // A line of no length with round ends.
       dot: (x, y, radius, ink) =>
         operators.push(
-          `${fill(ink).toUpperCase()} 1 J ${numbers(radius * 2)} w ${numbers(x, y)} m ${numbers(x + 0.01, y)} l S`,
+          `${channels(ink)} RG 1 J ${numbers(radius * 2)} w ${numbers(x, y)} m ${numbers(x + 0.01, y)} l S`,
         ),
 
       text(text, style) {
@@ -79,7 +80,7 @@ export function createPageWriter({ context }, font, lettering) {
         const { left, baseline, size, ink } = place;
         if (glyphs) {
           operators.push(
-            `BT ${fill(ink)} /F 1 Tf ${numbers(size, 0, 0, -size, left, baseline)} Tm ${glyphs} Tj ET`,
+            `BT ${channels(ink)} rg /F 1 Tf ${numbers(size, 0, 0, -size, left, baseline)} Tm ${glyphs} Tj ET`,
           );
           return;
         }
@@ -107,8 +108,6 @@ export function createPageWriter({ context }, font, lettering) {
     });
     return { content: operators.join('\n'), Resources: { Font: { F: font.ref }, XObject } };
   }
-
-  const forms = new Map();
 
   function formOf(cell, draw) {
     const { content, Resources } = record(draw);

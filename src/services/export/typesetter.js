@@ -3,6 +3,7 @@
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold/index.js';
 import { FontWeight, loadData, Skia } from '@shopify/react-native-skia';
 import { device } from '../device.js';
+import { consume } from '../pictures/drawImage.js';
 
 // Phones round a text's width to whole pixels, so it is measured large and scaled down.
 const MEASURING_SIZE = 200;
@@ -49,9 +50,7 @@ export async function createTypesetter({ title, language }) {
       .addText(text)
       .build();
     paragraph.layout(UNWRAPPED);
-    const result = work(paragraph);
-    paragraph.dispose();
-    return result;
+    return consume(paragraph, work);
   }
 
   return {

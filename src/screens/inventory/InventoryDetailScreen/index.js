@@ -1,5 +1,5 @@
 // One inventory: its beads by brand and color, to search, filter and add to.
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { stockRows, summarize } from '../../../../core/stock/rows.js';
@@ -34,8 +34,10 @@ export const InventoryDetailScreen = withInventory(function InventoryDetail({
   const summary = useMemo(() => summarize(rows), [rows]);
   const filter = useStockFilter(rows, summary);
   const { name } = inventory.fields;
-  const open = (screen, params) =>
-    navigation.navigate(screen, { inventoryId: inventory.id, ...params });
+  const open = useCallback(
+    (screen, params) => navigation.navigate(screen, { inventoryId: inventory.id, ...params }),
+    [inventory.id, navigation],
+  );
   const add = { icon: 'add', label: t('inventory.add.title'), onPress: () => open('AddStock') };
 
   const empty = rows.length ? (
@@ -82,12 +84,7 @@ export const InventoryDetailScreen = withInventory(function InventoryDetail({
           <ChipGroup scroll onPage label={t('inventory.detail.filter')} {...filter.chips} />
         )}
       </View>
-      <StockList
-        rows={filter.rows}
-        filterKey={filter.key}
-        empty={empty}
-        onOpen={(row) => open('StockItem', { beadKey: row.bead.key })}
-      />
+      <StockList rows={filter.rows} filterKey={filter.key} empty={empty} onOpen={open} />
       <ActionSheet title={name} actions={actions} {...menu.props} />
     </Screen>
   );

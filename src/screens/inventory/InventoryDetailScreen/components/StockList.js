@@ -1,5 +1,5 @@
 // An inventory's rows, in a card for each brand and size.
-import { useEffect, useMemo, useRef } from 'react';
+import { memo, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { groupByRange } from '../../../../../core/stock/rows.js';
 import { Bead } from '../../../../components/beads/Bead.js';
@@ -22,7 +22,7 @@ const itemsOf = (rows) =>
     })),
   ]);
 
-function StockRow({ row, onPress }) {
+const StockRow = memo(function StockRow({ row, onOpen }) {
   const { t } = useTranslation();
   const words = useStockWords();
   const { color, palette } = row.bead;
@@ -37,7 +37,7 @@ function StockRow({ row, onPress }) {
       left={<Bead hex={color.hex} size={38} />}
       title={color.code}
       subtitle={color.name}
-      onPress={onPress}
+      onPress={() => onOpen('StockItem', { beadKey: row.bead.key })}
       right={
         <Row>
           <LowBadge row={row} />
@@ -47,7 +47,7 @@ function StockRow({ row, onPress }) {
       }
     />
   );
-}
+});
 
 export function StockList({ rows, filterKey, empty, onOpen }) {
   const words = useStockWords();
@@ -60,7 +60,7 @@ export function StockList({ rows, filterKey, empty, onOpen }) {
   const renderItem = ({ item: { row, palette, isFirst, isLast } }) =>
     row ? (
       <CardSlice isFirst={isFirst} isLast={isLast}>
-        <StockRow row={row} onPress={() => onOpen(row)} />
+        <StockRow row={row} onOpen={onOpen} />
       </CardSlice>
     ) : (
       <SectionTitle>{words.range(palette)}</SectionTitle>
