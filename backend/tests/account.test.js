@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { readMediaBytes } from '../services/media/index.js';
+import { tablesThatMention } from './support/tablesThatMention.js';
 import { setUpTestServer } from './support/testServer.js';
 
 const server = setUpTestServer();
@@ -50,17 +51,6 @@ test('feedback that is sent twice is kept once', async () => {
   expect(kept).toEqual([{ userId: null }]);
 });
 
-async function tablesThatMention(text) {
-  const { db } = server.context;
-  const tables = await db.many("SELECT tablename FROM pg_tables WHERE schemaname = 'public'");
-  const found = [];
-  for (const { tablename } of tables) {
-    const sql = `SELECT 1 FROM ${tablename} entry WHERE strpos(entry::text, $1) > 0`;
-    if (await db.run(sql, [text])) found.push(tablename);
-  }
-  return found;
-}
-
 test('deleting an account leaves no word or picture of its owner', async () => {
   const zora = await server.makeUser({ email: 'zora@example.com' });
   const [avatar, unused] = [await zora.upload(), await zora.upload()];
@@ -69,11 +59,11 @@ test('deleting an account leaves no word or picture of its owner', async () => {
     .set('Idempotency-Key', 'profile');
   await zora.post('/feedback', { text: 'From zora', appVersion: '1.0.0' });
   await server.guest.post('/auth/code', { address: zora.email });
-  expect(await tablesThatMention('zora')).toHaveLength(4);
+  expect(await tablesThatMention(server, 'zora')).toHaveLength(4);
 
   await zora.delete('/account').expect(204);
 
-  expect(await tablesThatMention('zora')).toEqual([]);
+  expect(await tablesThatMention(server, 'zora')).toEqual([]);
   await zora.get('/account').expect(401);
   for (const { id } of [avatar, unused]) {
     await expect(readMediaBytes(server.context, id)).rejects.toThrow('ENOENT');
@@ -84,5 +74,5 @@ test('writes that race the deletion leave nothing behind', async () => {
   const racer = await server.makeUser();
   const send = () => racer.post('/feedback', { text: 'racing', appVersion: '1.0.0' });
   await Promise.all([send(), send(), racer.delete('/account').expect(204), send(), send(), send()]);
-  expect(await tablesThatMention('racing')).toEqual([]);
+  expect(await tablesThatMention(server, 'racing')).toEqual([]);
 });

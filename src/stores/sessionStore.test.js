@@ -1,12 +1,14 @@
 // Sessions on the device: where the token lives, and that accounts never see each other's things.
 import * as SecureStore from 'expo-secure-store';
 
+import { THEME_IDS } from '../../core/account/profile.js';
 import { memoryFiles, memoryStorage } from '../../test/support/memoryDevice.js';
 import { token } from '../device/token.js';
 import { accountApi } from '../services/api/accountApi.js';
 import { currentToken, refuseToken, setToken } from '../services/api/credentials.js';
 import { queryClient } from '../services/api/queryClient.js';
 import { provideDevice } from '../services/device.js';
+import { THEMES } from '../theme/themes.js';
 import { queueFeedback, sendQueuedFeedback } from './feedbackQueue.js';
 import { currentOwner } from './ownerStore.js';
 import {
@@ -110,4 +112,8 @@ test("feedback waits until it is sent, and never goes under another account's na
     [feedback, 'secret-of-ann'],
     [feedback, null],
   ]);
+});
+
+test("an account can hold each of the app's themes", () => {
+  expect(THEME_IDS).toEqual(Object.keys(THEMES));
 });

@@ -48,16 +48,16 @@ export async function signIn(
   return open ? open(state) : openApp(page, state);
 }
 
-export const sentCode = async (address) =>
-  (await apiOf().get(`/dev/codes/${encodeURIComponent(address)}`)).code;
+export const sentCode = async (address, url) =>
+  (await apiOf(null, url).get(`/dev/codes/${encodeURIComponent(address)}`)).code;
 
 /** Goes through the sign-in screen, which must be open, in English. */
-export async function signInByCode(page, email) {
+export async function signInByCode(page, email, url) {
   await page.getByLabel('E-mail address').fill(email);
   await page.getByRole('button', { name: 'Send code' }).tap();
   const field = page.getByLabel('Sign-in code');
   await field.waitFor();
-  await field.fill(await sentCode(email));
+  await field.fill(await sentCode(email, url));
 }
 
 /** An empty server with a clock of its own, for a test that needs time to pass. */

@@ -11,9 +11,14 @@ export async function deleteAccount(context, userId) {
     );
     for (const area of ctx.areas) await area.deleteAccount?.(ctx, userId);
 
-    for (const table of ['sessions', 'feedback', 'idempotency_keys']) {
+    for (const table of ['sessions', 'feedback']) {
       await ctx.db.run(`DELETE FROM ${table} WHERE user_id = $1`, [userId]);
     }
+    // An answer kept for someone else's retry may quote this person's name or address.
+    await ctx.db.run(
+      'DELETE FROM idempotency_keys WHERE user_id = $1 OR strpos(answer::text, $1::text) > 0',
+      [userId],
+    );
     await ctx.db.run('DELETE FROM sign_in_codes WHERE address IN ($1, $2)', [email, phone]);
     await ctx.db.run(
       `UPDATE users SET email = NULL, phone = NULL, display_name = '', bio = '', avatar_id = NULL,

@@ -3,6 +3,7 @@ import { mayMove, STATUSES, USUAL_PATH } from '../../../core/commissions/states.
 import { PRICE_FEN } from '../../../test/support/commissionSteps.js';
 import { bodyOf, codeOf, DISPUTE, makeCommission } from '../support/commissions.js';
 import { ADDRESS, expectBalancedLedger, letTimePass, TRACKING } from '../support/shopping.js';
+import { tablesThatMention } from '../support/tablesThatMention.js';
 import { setUpTestServer } from '../support/testServer.js';
 
 const server = setUpTestServer();
@@ -147,7 +148,10 @@ test("a deleted client's completed commission stays, with nothing of theirs in i
   const unpaid = await makeCommission(server, 'open', { client });
   await client.put(`${job.path}/address`, { address: ADDRESS }).expect(200);
   await client.post(`${job.thread}/messages`, { text: 'Ring twice' }).expect(200);
-  await job.maker.patch(job.path, { status: 'shipped', tracking: TRACKING }).expect(200);
+  await job.maker
+    .patch(job.path, { status: 'shipped', tracking: TRACKING })
+    .set('Idempotency-Key', 'ship')
+    .expect(200);
   await client.patch(job.path, CONFIRM).expect(200);
 
   await client.delete('/account').expect(204);
@@ -167,6 +171,9 @@ test("a deleted client's completed commission stays, with nothing of theirs in i
     priceFen: PRICE_FEN,
   });
   expect((await bodyOf(job.maker.get(`${job.thread}/messages`))).items).toEqual([]);
+  for (const text of [client.displayName, ADDRESS.street]) {
+    expect(await tablesThatMention(server, text)).toEqual([]);
+  }
   await job.maker.get(picture.url).expect(404);
   await unpaid.maker.get(unpaid.path).expect(404);
 });
