@@ -1,6 +1,5 @@
-// Text for Skia. Plain drawText knows one typeface, so whatever Inter lacks, such as a Chinese
+// Text for Skia. Plain drawText knows one typeface, so whatever is not Latin, such as a Chinese
 // title, goes through Paragraph, which falls back to the phone's own fonts.
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold/index.js';
 import { FontWeight, loadData, Skia } from '@shopify/react-native-skia';
 import { device } from '../device.js';
 import { consume } from '../pictures/drawImage.js';
@@ -30,7 +29,7 @@ function createFont(typeface) {
 
 /** Measures and draws one line at a time. */
 export async function createTypesetter({ title, language }) {
-  const sources = [Inter_600SemiBold, ...device.fonts.extraFor({ title, language })];
+  const sources = [device.fonts.latin, ...device.fonts.extraFor({ title, language })];
   const faces = await Promise.all(sources.map(loadTypeface));
   const fontFamilies = faces.map((_, index) => `Export ${index}`);
   const provider = Skia.TypefaceFontProvider.Make();
