@@ -1,6 +1,7 @@
 // A pattern as work to do: its boards, each with one step for each of its colors.
 import { countColors, totalBeads } from '../pattern/countColors.js';
-import { boardRegions, cellsIn } from '../pattern/regions.js';
+import { cutCells } from '../pattern/reframe.js';
+import { boardRegions } from '../pattern/regions.js';
 
 /** By color index, a hash of the pegs that the color takes on the board. */
 function hashPlaces({ cells, width, height }) {
@@ -21,7 +22,7 @@ function hashPlaces({ cells, width, height }) {
  */
 export function planBuild(pattern) {
   return boardRegions(pattern).map((region) => {
-    const board = { ...region, paletteId: pattern.paletteId, cells: cellsIn(pattern, region) };
+    const board = { ...region, paletteId: pattern.paletteId, cells: cutCells(pattern, region) };
     const hashes = hashPlaces(board);
     const steps = countColors(board.cells).map(({ index, count }) => ({
       index,

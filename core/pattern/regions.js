@@ -1,4 +1,4 @@
-// Rectangles of a pattern, `{ x, y, width, height }` in pegs: its boards, and what lies in one.
+// Rectangles of a pattern, `{ x, y, width, height }` in pegs, such as its boards.
 import { boardGrid } from './boards.js';
 
 export const wholeRegion = ({ width, height }) => ({ x: 0, y: 0, width, height });
@@ -27,12 +27,3 @@ export const boardRegions = (pattern) =>
     ...region,
     number: place + 1,
   }));
-
-export function cellsIn(pattern, { x, y, width, height }) {
-  const cells = new Uint16Array(width * height);
-  for (let row = 0; row < height; row++) {
-    const start = (y + row) * pattern.width + x;
-    cells.set(pattern.cells.subarray(start, start + width), row * width);
-  }
-  return cells;
-}

@@ -64,7 +64,7 @@ test('build view: runs carry their length, and a row is spelled out', async ({ p
   expect(await isNumbered(3)).toBe(false);
 
   const runs = page.getByRole('listitem');
-  await tap(page, 'Read row by row');
+  await tap(page, 'Row by row');
   await expect(runs).toHaveText(['skip 1', '4']);
   await tap(page, 'Next row');
   await expect(shownText(page, 'Row 3')).toBeVisible();
@@ -82,7 +82,7 @@ test('build view: ticks outlive a restart, and an edit unticks only its own colo
   await tap(page, 'Tick off this colour');
   await expectPlaced(page, '9 of 14');
   await expect(page.getByRole('heading', { name: 'A4' })).toBeVisible();
-  await tap(page, 'Read row by row');
+  await tap(page, 'Row by row');
   await tap(page, 'Next row');
   await findBoard(page, FLAG);
 

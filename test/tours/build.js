@@ -30,6 +30,7 @@ export default async function tour({ page, t, open, shot }) {
   await tap(page, t('build.tickColor'));
   await board.tap(12, 10);
   await shot('row');
+  await tap(page, t('build.backToColors'));
   await tap(page, t('build.allColors'));
   await shot('all');
   await tap(page, t('build.tickBoard'));

@@ -2,17 +2,18 @@
 import { StyleSheet, View } from 'react-native';
 import { FORM_WIDTH, GUTTER, makeStyles, radius, space, TOUCH_SIZE } from '../../theme/index.js';
 
-export const BAR_ROOM = TOUCH_SIZE + space.xs + space.sm + GUTTER;
+export const BAR_BOTTOM = space.sm;
+export const BAR_ROOM = BAR_BOTTOM + TOUCH_SIZE + space.xs + GUTTER;
 
 export function Pill({ style, ...props }) {
   return <View style={[useStyles().pill, style]} {...props} />;
 }
 
 /** It spans the canvas, or with `compact` only its children. */
-export function CanvasBar({ compact, children }) {
+export function CanvasBar({ compact, style, children }) {
   return (
     <View style={styles.foot}>
-      <Pill style={!compact && styles.wide}>{children}</Pill>
+      <Pill style={[!compact && styles.wide, style]}>{children}</Pill>
     </View>
   );
 }
@@ -22,7 +23,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: GUTTER,
     right: GUTTER,
-    bottom: space.sm,
+    bottom: BAR_BOTTOM,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },

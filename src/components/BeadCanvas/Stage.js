@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
+import { BAR_BOTTOM } from './CanvasBar.js';
 import { paintScene } from './paint/index.js';
 import { useCamera } from './useCamera.js';
 import { useScenery } from './useScenery.js';
@@ -20,7 +21,7 @@ const Surface = memo(function Surface({ frame }) {
   );
 });
 
-export function Stage({ ref, layers, handlers, accessibilityLabel, ...options }) {
+export function Stage({ ref, layers, handlers, accessibilityLabel, zoomBesideBar, ...options }) {
   const { t } = useTranslation();
   const { pattern, mode, size, bottomInset, underlayPicture, underlayDraft: draft } = options;
   const { underlay, width, height } = pattern;
@@ -62,7 +63,11 @@ export function Stage({ ref, layers, handlers, accessibilityLabel, ...options })
   return (
     <>
       <GestureDetector gesture={gesture}>{surface}</GestureDetector>
-      <ZoomButtons {...viewer} withSteps={mode === 'hand'} bottomInset={bottomInset} />
+      <ZoomButtons
+        {...viewer}
+        withSteps={mode === 'hand'}
+        bottom={zoomBesideBar ? BAR_BOTTOM : Math.max(BAR_BOTTOM, bottomInset)}
+      />
     </>
   );
 }

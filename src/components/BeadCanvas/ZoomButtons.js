@@ -9,12 +9,12 @@ import { Pill } from './CanvasBar.js';
 
 const STEP = 2;
 
-export function ZoomButtons({ camera, stage, fit, zoomBy, withSteps, bottomInset }) {
+export function ZoomButtons({ camera, stage, fit, zoomBy, withSteps, bottom }) {
   const { t } = useTranslation();
   const fitted = useDerivedValue(() => isFitted(camera.get(), stage));
   const whenMoved = useAnimatedStyle(() => ({ display: fitted.get() ? 'none' : 'flex' }));
   return (
-    <Pill style={[styles.buttons, { bottom: Math.max(GUTTER, bottomInset) }]}>
+    <Pill style={[styles.buttons, { bottom }]}>
       <Animated.View style={whenMoved}>
         <IconButton icon="scan-outline" size={20} label={t('canvas.fit')} onPress={fit} />
       </Animated.View>

@@ -1,16 +1,25 @@
 // The canvas's text: fonts for the rulers and the readout, and the labels in the cells.
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold/index.js';
-import { Skia, useTypeface } from '@shopify/react-native-skia';
-import { useMemo } from 'react';
+import { Skia } from '@shopify/react-native-skia';
+import { useEffect, useMemo, useState } from 'react';
 import { PixelRatio } from 'react-native';
 import { cellCode } from '../../../core/palettes/cellCode.js';
 import { getPalette } from '../../../core/palettes/index.js';
+import { LABEL_FONT, loadedTypeface, loadTypeface } from '../../services/typefaces.js';
 import { getEffect } from './shaders/index.js';
 import { cellsTexture, labelAtlas } from './textures.js';
 
 // Text size as a share of the cell, and the points to a peg from which it can be read.
 const CODES = { textSize: 0.44, fromScale: 16 };
 const NUMBERS = { textSize: 0.72, fromScale: 8 };
+
+function useLabelTypeface() {
+  const [typeface, setTypeface] = useState(() => loadedTypeface(LABEL_FONT));
+  useEffect(() => {
+    // Only a development build fetches the file, and the board works without its numbers.
+    if (!typeface) loadTypeface(LABEL_FONT).then(setTypeface, () => {});
+  }, [typeface]);
+  return typeface;
+}
 
 function useLabels({ width, height, paletteId }, view, numbers, typeface) {
   const kind = numbers ? NUMBERS : view === 'chart' && CODES;
@@ -35,8 +44,8 @@ function useLabels({ width, height, paletteId }, view, numbers, typeface) {
   );
 }
 
-export function useLettering({ pattern, view, numbers, framed }) {
-  const typeface = useTypeface(framed || view === 'chart' ? Inter_600SemiBold : null);
+export function useLettering({ pattern, view, numbers }) {
+  const typeface = useLabelTypeface();
   const fonts = useMemo(
     () => typeface && { ruler: Skia.Font(typeface, 9), readout: Skia.Font(typeface, 12) },
     [typeface],

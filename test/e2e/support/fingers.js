@@ -1,7 +1,7 @@
 // Real touches through Chromium's debugging protocol, at points `{ x, y }` of the page.
 
 // A finger that leaves at speed starts a fling, and Chromium spends the next tap on stopping it.
-const REST_MS = 100;
+const REST_MS = 120;
 
 export async function createFingers(page) {
   const session = await page.context().newCDPSession(page);

@@ -1,5 +1,4 @@
 // Paints real frames with the code that the phone's UI thread gets, and reads their pixels.
-import { readFileSync } from 'node:fs';
 import { Skia } from '@shopify/react-native-skia';
 import { renderHook } from '@testing-library/react-native';
 import { colorDifference, hexToRgb, packRgb, rgbToLab } from '../../../../core/color/index.js';
@@ -10,6 +9,7 @@ import { patternOf } from '../../../../test/support/sketch.js';
 import { onUiThread } from '../../../../test/support/uiRuntime.js';
 import { drawImage } from '../../../services/pictures/drawImage.js';
 import { pixelsOf } from '../../../services/pictures/pixels.js';
+import { LABEL_FONT, loadTypeface } from '../../../services/typefaces.js';
 import { useSettings } from '../../../stores/settingsStore.js';
 import { THEMES } from '../../../theme/themes.js';
 import { getEffect } from '../shaders/index.js';
@@ -23,11 +23,10 @@ const indexOf = (code) => colors.find((color) => color.code === code).index;
 const [WHITE, BLACK] = [indexOf('H2'), indexOf('H7')];
 const BLACK_RGB = 0x010101;
 
-beforeAll(() => {
-  const file = 'node_modules/@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf';
-  const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(Skia.Data.fromBytes(readFileSync(file)));
-  jest.requireMock('@shopify/react-native-skia').useTypeface = () => typeface;
-});
+jest.mock('@expo-google-fonts/inter/600SemiBold/index.js', () =>
+  require('../../../../test/support/labelFont.js'),
+);
+beforeAll(() => loadTypeface(LABEL_FONT));
 
 /** Gives the color at a place in pegs. The board starts `margin` pegs from the corner. */
 function paint(pattern, { scale = 20, margin = 0, themeId = 'daylight', live, ...options } = {}) {

@@ -4,6 +4,7 @@ import { GUTTER, makeStyles, radius, space, TOUCH_SIZE } from '../../../theme/in
 
 export const useStyles = makeStyles((theme) => ({
   beside: { flexDirection: 'row' },
+  atStart: { alignSelf: 'flex-start' },
   progress: { height: 4, borderRadius: 0 },
   panel: { paddingVertical: space.sm, gap: space.xs, backgroundColor: theme.card },
   panelBeside: { width: 340, borderLeftWidth: 1, borderColor: theme.line },
@@ -16,6 +17,7 @@ export const useStyles = makeStyles((theme) => ({
   all: { minWidth: 54, alignItems: 'center', paddingTop: 6, gap: 2 },
   runs: { paddingHorizontal: GUTTER, paddingVertical: space.xs },
   run: {
+    marginRight: space.sm,
     paddingLeft: 4,
     paddingRight: 9,
     paddingVertical: 2,

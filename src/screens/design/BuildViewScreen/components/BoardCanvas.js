@@ -10,7 +10,7 @@ import { useTheme } from '../../../../theme/index.js';
 
 // Beads that are on the real board already are landmarks, so they show more than those to come.
 const STRENGTH = { lit: 1, placed: 0.42, toCome: 0.15 };
-const BOARD_SHADE = 0.45;
+const BOARD_SHADE = 0.62;
 
 function fadesIntoBoard({ hex }, theme) {
   const { l: lightness } = hexToLab(hex);
@@ -53,6 +53,7 @@ export function BoardCanvas({ build: { board, color, ticked, row, readRow } }) {
       numbers={numbers}
       strengths={strengths}
       bottomInset={BAR_ROOM}
+      zoomBesideBar
       onTap={({ y }) => readRow(y === row ? null : y)}
     />
   );

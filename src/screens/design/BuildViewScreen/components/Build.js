@@ -54,7 +54,7 @@ export function Build({ pattern, progress, save }) {
         <Fill>
           <BoardCanvas build={build} />
           {build.row === null && (
-            <CanvasBar compact>
+            <CanvasBar compact style={styles.atStart}>
               <Button
                 compact
                 variant="plain"

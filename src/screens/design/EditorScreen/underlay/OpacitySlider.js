@@ -19,10 +19,13 @@ export function OpacitySlider({ underlay: { value, preview, change } }) {
   }
 
   function slide(opacity) {
-    // A screen reader steps the value without holding the thumb.
-    if (!isHeld.current) return release(opacity);
-    setSliding(Math.round(opacity));
-    preview(withOpacity(opacity));
+    if (isHeld.current) {
+      setSliding(Math.round(opacity));
+      preview(withOpacity(opacity));
+    } else if (Math.round(opacity) !== value.opacity) {
+      // A screen reader steps the value without holding the thumb.
+      release(opacity);
+    }
   }
 
   return (

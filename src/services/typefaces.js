@@ -1,0 +1,16 @@
+// Font files as Skia typefaces, each read once.
+import { loadData, Skia } from '@shopify/react-native-skia';
+
+export { Inter_600SemiBold as LABEL_FONT } from '@expo-google-fonts/inter/600SemiBold/index.js';
+
+const typefaces = new Map();
+
+export const loadedTypeface = (source) => typefaces.get(source) ?? null;
+
+export async function loadTypeface(source) {
+  if (!typefaces.has(source)) {
+    const typeface = await loadData(source, (data) => Skia.Typeface.MakeFreeTypeFaceFromData(data));
+    typefaces.set(source, typeface);
+  }
+  return typefaces.get(source);
+}
