@@ -1,8 +1,6 @@
 // Font files as Skia typefaces, each read once.
 import { loadData, Skia } from '@shopify/react-native-skia';
 
-export { Inter_600SemiBold as LABEL_FONT } from '@expo-google-fonts/inter/600SemiBold/index.js';
-
 const typefaces = new Map();
 
 export const loadedTypeface = (source) => typefaces.get(source) ?? null;

@@ -4,7 +4,8 @@ import { useEffect, useMemo, useState } from 'react';
 import { PixelRatio } from 'react-native';
 import { cellCode } from '../../../core/palettes/cellCode.js';
 import { getPalette } from '../../../core/palettes/index.js';
-import { LABEL_FONT, loadedTypeface, loadTypeface } from '../../services/typefaces.js';
+import { device } from '../../services/device.js';
+import { loadedTypeface, loadTypeface } from '../../services/typefaces.js';
 import { getEffect } from './shaders/index.js';
 import { cellsTexture, labelAtlas } from './textures.js';
 
@@ -13,10 +14,10 @@ const CODES = { textSize: 0.44, fromScale: 16 };
 const NUMBERS = { textSize: 0.72, fromScale: 8 };
 
 function useLabelTypeface() {
-  const [typeface, setTypeface] = useState(() => loadedTypeface(LABEL_FONT));
+  const [typeface, setTypeface] = useState(() => loadedTypeface(device.fonts.latin));
   useEffect(() => {
     // Only a development build fetches the file, and the board works without its numbers.
-    if (!typeface) loadTypeface(LABEL_FONT).then(setTypeface, () => {});
+    if (!typeface) loadTypeface(device.fonts.latin).then(setTypeface, () => {});
   }, [typeface]);
   return typeface;
 }

@@ -7,9 +7,11 @@ import { alignedUnderlay } from '../../../../core/underlay/place.js';
 import { CLEAR, createColorReader } from '../../../../core/underlay/sample.js';
 import { patternOf } from '../../../../test/support/sketch.js';
 import { onUiThread } from '../../../../test/support/uiRuntime.js';
+import { fonts } from '../../../device/fonts.js';
+import { provideDevice } from '../../../services/device.js';
 import { drawImage } from '../../../services/pictures/drawImage.js';
 import { pixelsOf } from '../../../services/pictures/pixels.js';
-import { LABEL_FONT, loadTypeface } from '../../../services/typefaces.js';
+import { loadTypeface } from '../../../services/typefaces.js';
 import { useSettings } from '../../../stores/settingsStore.js';
 import { THEMES } from '../../../theme/themes.js';
 import { getEffect } from '../shaders/index.js';
@@ -26,7 +28,8 @@ const BLACK_RGB = 0x010101;
 jest.mock('@expo-google-fonts/inter/600SemiBold/index.js', () =>
   require('../../../../test/support/labelFont.js'),
 );
-beforeAll(() => loadTypeface(LABEL_FONT));
+provideDevice({ fonts });
+beforeAll(() => loadTypeface(fonts.latin));
 
 /** Gives the color at a place in pegs. The board starts `margin` pegs from the corner. */
 function paint(pattern, { scale = 20, margin = 0, themeId = 'daylight', live, ...options } = {}) {
