@@ -56,11 +56,15 @@ export function drawFrame(pattern, size, view) {
   return { ...size, rgb };
 }
 
-const pegsOfEachLed = ({ first, count, leds }) =>
-  Array.from({ length: leds }, (_, led) => {
-    const from = first + Math.floor((led * count) / leds);
-    return { from, to: Math.max(from + 1, first + Math.floor(((led + 1) * count) / leds)) };
-  });
+function pegsOfEachLed({ first, count, leds }) {
+  // When shrinking, rounding keeps the pegs that must share an LED away from the outline.
+  const whole = count > leds ? Math.round : Math.floor;
+  const pegAt = (led) => first + whole((led * count) / leds);
+  return Array.from({ length: leds }, (_, led) => ({
+    from: pegAt(led),
+    to: Math.max(pegAt(led) + 1, pegAt(led + 1)),
+  }));
+}
 
 export const isSameFrame = (first, second) =>
   first.width === second.width &&

@@ -1,2 +1,4 @@
-// This area's stack screens, by route name.
-export const ledRoutes = {};
+// The LED preview's stack screen, by route name.
+import { LedPreviewScreen } from '../../screens/design/LedPreviewScreen/index.js';
+
+export const ledRoutes = { LedPreview: LedPreviewScreen };
