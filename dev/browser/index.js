@@ -1,4 +1,5 @@
 // A browser's stand-in for each adapter in src/device/.
+import './page.css';
 import Constants from 'expo-constants';
 import { apiUrlBeside } from '../addresses.js';
 import { files } from './files.js';

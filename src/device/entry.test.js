@@ -11,6 +11,9 @@ jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'de-AT
 
 const PATIENCE = { timeout: 60_000 };
 
+// The running app keeps timers, which would hold Jest open.
+jest.useFakeTimers();
+
 test('the phone app starts in the system’s language, and makes and opens a pattern', async () => {
   const [[Root]] = registerRootComponent.mock.calls;
   const press = async (name) =>

@@ -1,6 +1,6 @@
-// The welcome screen, the pattern list and a new blank pattern.
+// The welcome screen, the pattern list, a new blank pattern and About.
 import { SAMPLE_NAMES, samplePattern } from '../../dev/samples/patterns.js';
-import { tap } from '../e2e/support/app.js';
+import { openTab, tap } from '../e2e/support/app.js';
 
 export default async function tour({ page, t, open, shot }) {
   await open({ welcomed: false });
@@ -24,4 +24,11 @@ export default async function tour({ page, t, open, shot }) {
   await shot('blank');
   await page.getByRole('button', { name: t('patterns.beads') }).tap();
   await shot('palettes');
+  await tap(page, t('common.close'));
+  await tap(page, t('common.back'));
+
+  await openTab(page, t('common.tabs.me'));
+  await tap(page, t('settings.title'));
+  await tap(page, t('settings.about'));
+  await shot('about');
 }
