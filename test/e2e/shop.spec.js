@@ -109,7 +109,7 @@ test('a price or stock that changes at checkout is shown before anything is orde
     await tap(page, 'Back');
   }
   await tap(page, 'Cart');
-  await Promise.all([page.waitForResponse('**/checkout/address'), tap(page, 'Check out')]);
+  await tap(page, 'Check out');
   await expect(shownText(page, ADDRESS.name)).toBeVisible();
 
   await page.route(

@@ -18,6 +18,7 @@ async function shopping({ page, t, open, shot }, { ann, operator }) {
   await tap(page, t('shop.browse'));
   for (const { title } of products.slice(1, 3)) await tap(page, t('shop.addNamed', { title }));
   await shownText(page, products[0].title).tap();
+  await tap(page, t('shop.picture', { number: 2, total: 2 }));
   await tap(page, t('shop.addToCart'));
   await shot('product');
   await changeProduct(operator, products[1], { stockAdjustment: -products[1].stock });
