@@ -74,7 +74,8 @@ export function drawChart(pen, pattern, region, place) {
   const lines = [
     { isAt: () => true, thickness: hairline, ink: INKS.grid },
     { isAt: isGuide, thickness: hairline * 2, ink: INKS.guide },
-    { isAt: isSeam, thickness: hairline * 4, ink: INKS.seam },
+    { isAt: isSeam, thickness: hairline * 5, ink: INKS.paper },
+    { isAt: isSeam, thickness: hairline * 3, ink: INKS.seam },
   ];
   for (const kind of lines) drawLines(pen, region, place, kind);
   drawNumbers(pen, region, place);

@@ -18,8 +18,9 @@ function striped(title, width = 40, height = 31) {
   return { title, width, height, paletteId: 'perler-midi', cells: cells.fill(0, -width) };
 }
 
-async function openExport(page, pattern) {
+async function openExport(page, pattern, { offline = false } = {}) {
   await openApp(page, { patterns: [pattern] });
+  await page.context().setOffline(offline);
   await openFromEditor(page, pattern, 'export');
   await expect(page.getByRole('img', { name: 'Preview' })).toBeVisible();
 }
@@ -75,8 +76,7 @@ for (const [paper, size] of Object.entries({ A4: [210, 297], Letter: [216, 279] 
     page,
     context,
   }) => {
-    await openExport(page, striped('Stripes'));
-    await context.setOffline(true);
+    await openExport(page, striped('Stripes'), { offline: true });
     await choose(page, 'PDF');
     await choose(page, paper);
     const file = await download(page, 'Share');

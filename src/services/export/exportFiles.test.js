@@ -8,10 +8,9 @@ import { startTranslations } from '../../locales/index.js';
 import { provideDevice } from '../device.js';
 import { asOneFile, chartExport } from './exportFiles.js';
 
-jest.mock('@expo-google-fonts/inter/600SemiBold/index.js', () => {
-  const file = 'node_modules/@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf';
-  return { Inter_600SemiBold: new Uint8Array(require('node:fs').readFileSync(file)) };
-});
+jest.mock('@expo-google-fonts/inter/600SemiBold/index.js', () =>
+  require('../../../test/support/labelFont.js'),
+);
 
 startTranslations('en');
 provideDevice({ fonts });

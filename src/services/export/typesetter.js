@@ -1,25 +1,14 @@
 // Text for Skia. Plain drawText knows one typeface, so whatever is not Latin, such as a Chinese
 // title, goes through Paragraph, which falls back to the phone's own fonts.
-import { FontWeight, loadData, Skia } from '@shopify/react-native-skia';
+import { FontWeight, Skia } from '@shopify/react-native-skia';
 import { device } from '../device.js';
 import { consume } from '../pictures/drawImage.js';
+import { loadTypeface } from '../typefaces.js';
 
 // Phones round a text's width to whole pixels, so it is measured large and scaled down.
 const MEASURING_SIZE = 200;
 const UNWRAPPED = 100_000;
 const LATIN = /^[ -~\u00a0-\u017f–]*$/;
-
-const typefaces = new Map();
-
-async function loadTypeface(source) {
-  if (!typefaces.has(source)) {
-    typefaces.set(
-      source,
-      await loadData(source, (data) => Skia.Typeface.MakeFreeTypeFaceFromData(data)),
-    );
-  }
-  return typefaces.get(source);
-}
 
 function createFont(typeface) {
   const font = Skia.Font(typeface, MEASURING_SIZE);
