@@ -58,6 +58,17 @@ test('check 8: liking twice raises the count by one and returns it, however quic
   await expect(heart(page)).toHaveAccessibleName(/, 2 likes$/);
 });
 
+test('a like in the feed asks for sign-in, and then counts', async ({ server, page, ann, mei }) => {
+  await Promise.all(['frog', 'whale', 'sunset'].map((name) => publishSample(mei, name)));
+  await openApp(page);
+  await openTab(page, 'Community');
+  await heart(page).tap();
+  await signInByCode(page, ann.email, server.url);
+  await expect(page.getByRole('checkbox')).toHaveCount(3);
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveAccessibleName(/, 1 like$/);
+  await expect.poll(async () => (await ann.api.get('/feed/latest')).items[0].liked).toBe(true);
+});
+
 test('a reader who is signed out comments after signing in, then follows and imports', async ({
   server,
   page,
@@ -181,6 +192,10 @@ test('scrolling reaches the oldest work while others post, and the tab fetches t
     await expect(named(page, 'button', 'Coaster 1 by')).toBeInViewport({ timeout: 500 });
   }).toPass();
   await expect(shownText(page, 'Coaster 5')).toHaveCount(1);
+  await named(page, 'button', 'Coaster 1 by').tap();
+  await field(page, 'Add a comment').waitFor();
+  await tap(page, 'Back');
+  await expect(named(page, 'button', 'Coaster 1 by')).toBeInViewport();
   await openTab(page, 'Community');
   await expect(named(page, 'button', 'Newcomer')).toBeInViewport();
 });

@@ -6,6 +6,8 @@ import { getPalette } from '../../../core/palettes/index.js';
 
 const LONGEST_SIDE = 1400;
 const WIDEST_BEAD = 40;
+// In fewer pixels, holes and gaps would only dull the colors.
+const NARROWEST_ROUND_BEAD = 7;
 const SHADOW_OPACITY = 0.3;
 // The shadow is soft, so it is blurred small and then enlarged.
 const SHADOW_PITCH = 3;
@@ -42,11 +44,14 @@ async function toLayer(image) {
 const enlarge = (piece, pitch) =>
   pixelPerPeg(piece).resize(piece.width * pitch, null, { kernel: 'nearest' });
 
-const drawBeads = (piece, pitch) =>
-  enlarge(piece, pitch).composite([
+function drawBeads(piece, pitch) {
+  const fused = enlarge(piece, pitch);
+  if (pitch < NARROWEST_ROUND_BEAD) return fused;
+  return fused.composite([
     beadTile(BEAD_SHADING, pitch, 'atop'),
     beadTile(BEAD_OUTLINE, pitch, 'dest-in'),
   ]);
+}
 
 const drawShadow = (piece) =>
   enlarge(piece, SHADOW_PITCH).blur(1.2).linear([0, 0, 0, SHADOW_OPACITY], [0, 0, 0, 0]);

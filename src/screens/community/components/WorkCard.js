@@ -49,7 +49,7 @@ export const WorkCard = memo(function WorkCard({ work }) {
 });
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   comments: { marginTop: 2 },
   titleRow: { alignItems: 'flex-start', paddingHorizontal: space.md, paddingTop: space.sm + 2 },
   authorRow: { paddingLeft: space.md },
