@@ -11,7 +11,7 @@ import { cellsTexture, labelAtlas } from './textures.js';
 
 // Text size as a share of the cell, and the points to a peg from which it can be read.
 const CODES = { textSize: 0.44, fromScale: 16 };
-const NUMBERS = { textSize: 0.72, fromScale: 8 };
+const NUMBERS = { textSize: 0.72, fromScale: 7 };
 
 function useLabelTypeface() {
   const [typeface, setTypeface] = useState(() => loadedTypeface(device.fonts.latin));

@@ -36,7 +36,8 @@ export function paintGuides(pen, scene) {
   if (guides.boldEvery * camera.scale >= CLOSEST_LINES) {
     paintLattice(pen, scene, guides.boldEvery, guides.onChart ? ink.chartLine : ink.line, 1);
   }
-  if (guides.boardPegs) paintLattice(pen, scene, guides.boardPegs, ink.guide, 1.5);
+  if (guides.boardPegs)
+    paintLattice(pen, scene, guides.boardPegs, ink.guide, camera.scale < 4 ? 1 : 1.5);
   if (guides.leftRight || guides.upDown) paintMirrorLines(pen, scene);
 }
 

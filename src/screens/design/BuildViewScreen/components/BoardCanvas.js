@@ -13,8 +13,8 @@ const STRENGTH = { lit: 1, placed: 0.42, toCome: 0.15 };
 const BOARD_SHADE = 0.62;
 
 function fadesIntoBoard({ hex }, theme) {
-  const { l: lightness } = hexToLab(hex);
-  return theme.isDark ? lightness < 45 : lightness > 85;
+  const { l: lightness, chroma } = hexToLab(hex);
+  return chroma < 40 && (theme.isDark ? lightness < 45 : lightness > 82);
 }
 
 export function BoardCanvas({ build: { board, color, ticked, row, readRow } }) {
