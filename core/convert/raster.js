@@ -1,6 +1,7 @@
 // The two forms that a picture takes on its way to beads.
 //   A raster is `{width, height, pixels}`, each pixel its RGBA bytes read as one number: 0xAABBGGRR.
 //   The number is signed, so `pixel < 0` says that the pixel is at least half opaque.
+//   One marked `isCutOut` has only opaque pixels and zeros, which need no weighting by alpha.
 //   A mosaic is `{width, height, colors}`, with one 0xRRGGBB or NO_COLOR for each peg.
 
 export const NO_COLOR = -1;

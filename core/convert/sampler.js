@@ -2,7 +2,7 @@
 import { createBackgroundRemover } from './background/removeBackground.js';
 import { flattenCells } from './cartoon/flattenCells.js';
 import { readDrawing } from './cartoon/readDrawing.js';
-import { averageAreas } from './photo/averageAreas.js';
+import { averageAreas, averageRoughly } from './photo/averageAreas.js';
 import { createPixelSampler } from './pixel/pixelSampler.js';
 import { wholeRect } from './raster.js';
 import { recognize } from './recognize.js';
@@ -19,7 +19,9 @@ export function createSampler(picture) {
   function* scale(raster, rect, { style, size, isFlat }) {
     const { width, height, ...limits } = patternSize(rect, size);
     const layout = { rect, width, height };
-    if (style === 'photo') return { ...limits, rect, mosaic: yield* averageAreas(raster, layout) };
+    // A cut-out is made anew at every step of the tolerance slider, so it is read the quicker way.
+    const average = raster === picture ? averageAreas : averageRoughly;
+    if (style === 'photo') return { ...limits, rect, mosaic: yield* average(raster, layout) };
     const drawing = yield* between(0, 0.3, understand(picture, { isFlat }));
     const mosaic = yield* between(0.3, 1, flattenCells(raster, drawing, layout));
     return { ...limits, rect, mosaic };

@@ -11,6 +11,7 @@ export function* toBlocks({ width, height, pixels }, size) {
   const rows = Math.ceil(height / size);
   const means = new Int32Array(columns * rows);
   const ranges = new Uint8Array(columns * rows);
+  let sharedBits = -1;
   for (let top = 0, block = 0; top < height; top += size) {
     const bottom = Math.min(height, top + size) * width;
     for (let left = 0; left < width; left += size, block++) {
@@ -23,6 +24,7 @@ export function* toBlocks({ width, height, pixels }, size) {
       for (let start = top * width + left; start < bottom; start += width) {
         for (let at = start, end = start + across; at < end; at++) {
           const pixel = pixels[at];
+          sharedBits &= pixel;
           if (pixel >= 0) {
             hasClear = true;
             continue;
@@ -42,7 +44,7 @@ export function* toBlocks({ width, height, pixels }, size) {
     }
     yield top / height;
   }
-  return { size, columns, rows, means, ranges };
+  return { size, columns, rows, means, ranges, isOpaque: sharedBits >> 24 === -1 };
 }
 
 /** The positions around the rim of a grid, in order. */

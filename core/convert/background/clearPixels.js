@@ -4,48 +4,55 @@ import { CLEAR } from './blocks.js';
 
 const HALO_DEPTH = 3;
 
-/** A copy of the raster without its background. `seeds` are `[position, color]` to start from too. */
+/** A copy of the raster without its background. `seeds` are more `{positions, color}` to try. */
 export function* clearPixels(raster, blocks, flooded, { seeds, reach, hasSoftEdges }) {
   const { width } = raster;
   const pixels = raster.pixels.slice();
-  // Three numbers for each pixel to try: where it is, the background there, and the step to it.
-  let pending = [];
-  for (const [at, color] of seeds) pending.push(at, color, 0);
-  yield* clearBlocks({ ...raster, pixels }, blocks, flooded, pending);
+  // Two numbers for each pixel cleared: where it is, and the background there.
+  const cleared = [];
+  // The same for each pixel that stopped the flood, and the step that led to it.
+  let shore = [];
 
-  function clear(at, color, next) {
-    pixels[at] = 0;
-    const x = at % width;
-    if (x > 0 && pixels[at - 1]) next.push(at - 1, color, -1);
-    if (x < width - 1 && pixels[at + 1]) next.push(at + 1, color, 1);
-    if (at >= width && pixels[at - width]) next.push(at - width, color, -width);
-    if (pixels[at + width]) next.push(at + width, color, width);
+  function test(at, color, step) {
+    const pixel = pixels[at];
+    if (!pixel) return;
+    if (channelGap(pixel, color) > reach) shore.push(at, color, step);
+    else {
+      pixels[at] = 0;
+      cleared.push(at, color);
+    }
   }
 
-  let shore = [];
-  for (let i = 0; i < pending.length; i += 3) {
-    if (i % 6144 === 0) yield 0.5;
-    const at = pending[i];
-    const color = pending[i + 1];
-    const pixel = pixels[at];
-    if (pixel === 0) continue;
-    if (channelGap(pixel, color) <= reach) clear(at, color, pending);
-    else shore.push(at, color, pending[i + 2]);
+  function spread(at, color, visit) {
+    const x = at % width;
+    if (x > 0 && pixels[at - 1]) visit(at - 1, color, -1);
+    if (x < width - 1 && pixels[at + 1]) visit(at + 1, color, 1);
+    if (at >= width && pixels[at - width]) visit(at - width, color, -width);
+    if (pixels[at + width]) visit(at + width, color, width);
+  }
+
+  yield* clearBlocks({ ...raster, pixels }, blocks, flooded, test);
+  for (const { positions, color } of seeds) for (const at of positions) test(at, color, 0);
+  for (let i = 0; i < cleared.length; i += 2) {
+    if ((i & 4095) === 0) yield 0.5;
+    spread(cleared[i], cleared[i + 1], test);
   }
 
   // What is left of the background is a halo: soft edge that is more background than subject,
   // and specks of JPEG ripple.
+  const addToShore = (at, color, step) => shore.push(at, color, step);
   for (let depth = 0; hasSoftEdges && depth < HALO_DEPTH; depth++) {
-    [pending, shore] = [shore, []];
-    for (let i = 0; i < pending.length; i += 3) {
+    const edge = shore;
+    shore = [];
+    for (let i = 0; i < edge.length; i += 3) {
       if (i % 3072 === 0) yield 1;
-      const at = pending[i];
-      const color = pending[i + 1];
-      if (pixels[at] !== 0 && isHalo(pixels, at, pending[i + 2], color, reach))
-        clear(at, color, shore);
+      const at = edge[i];
+      if (pixels[at] === 0 || !isHalo(pixels, at, edge[i + 2], edge[i + 1], reach)) continue;
+      pixels[at] = 0;
+      spread(at, edge[i + 1], addToShore);
     }
   }
-  return { ...raster, pixels };
+  return { ...raster, pixels, isCutOut: blocks.isOpaque };
 }
 
 function isHalo(pixels, at, step, color, reach) {
@@ -58,7 +65,7 @@ function isHalo(pixels, at, step, color, reach) {
   return false;
 }
 
-function* clearBlocks({ width, height, pixels }, { size, columns, rows, means }, flooded, pending) {
+function* clearBlocks({ width, height, pixels }, { size, columns, rows, means }, flooded, test) {
   for (let row = 0; row < rows; row++) {
     const top = row * size;
     const tall = Math.min(size, height - top);
@@ -85,6 +92,6 @@ function* clearBlocks({ width, height, pixels }, { size, columns, rows, means },
   }
 
   function offer(block, start, along, count, step) {
-    for (let i = 0; i < count; i++) pending.push(start + i * along, means[block], step);
+    for (let i = 0; i < count; i++) test(start + i * along, means[block], step);
   }
 }

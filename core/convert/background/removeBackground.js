@@ -34,9 +34,10 @@ export function createBackgroundRemover() {
 
     const flood = { colors, seeds: picks.map(({ block }) => block), reach, grain };
     const flooded = yield* between(0.5, 0.7, floodBlocks(blocks, flood));
+    const rim = rimOf(width, height);
     const seeds = [
-      ...picks.map(({ at }) => [at, pixels[at]]),
-      ...colors.flatMap((color) => rimOf(width, height).map((at) => [at, color])),
+      ...picks.map(({ at }) => ({ positions: [at], color: pixels[at] })),
+      ...colors.map((color) => ({ positions: rim, color })),
     ];
     const clearing = clearPixels(raster, blocks, flooded, { seeds, reach, hasSoftEdges });
     const subject = yield* between(0.7, 0.95, clearing);

@@ -5,6 +5,7 @@ import { meanRgb, NO_COLOR } from '../raster.js';
 
 // Two channels are summed in one number, which has room for 16 × 16 pixels.
 const MAX_RUN = 16;
+const MIN_ROUGH_LINES = 10;
 
 /** The mosaic of a whole-pixel `rect` of the raster. */
 export function* averageAreas(raster, { rect, width, height }) {
@@ -40,6 +41,14 @@ export function* averageAreas(raster, { rect, width, height }) {
   return { width, height, colors };
 }
 
+/** The same from every other line, where cells are so large that it cannot be seen. */
+export function averageRoughly(raster, layout) {
+  const { rect, height } = layout;
+  if (rect.height < height * MIN_ROUGH_LINES) return averageAreas(raster, layout);
+  const evenLines = { ...rect, y: (rect.y + 1) >> 1, height: rect.height >> 1 };
+  return averageAreas({ ...raster, width: raster.width * 2 }, { ...layout, rect: evenLines });
+}
+
 /** Splits an axis into runs of pixels that lie in one cell, and single pixels that cells share. */
 function runsOf(pixelCount, cellCount) {
   const runs = [];
@@ -50,7 +59,7 @@ function runsOf(pixelCount, cellCount) {
   return runs;
 }
 
-function sumBand({ width: stride, pixels }, rect, top, lines, runs, band) {
+function sumBand({ width: stride, pixels, isCutOut }, rect, top, lines, runs, band) {
   const pixelWidth = band.length / 4;
   const cellWidth = rect.width;
   const stop = (top + lines) * stride;
@@ -76,7 +85,8 @@ function sumBand({ width: stride, pixels }, rect, top, lines, runs, band) {
     let green = greenAlpha & 0xffff;
     let blue = redBlue >>> 16;
     let cover = lines * columns;
-    if (greenAlpha >>> 16 !== cover * 255) {
+    if (isCutOut) cover = (greenAlpha >>> 16) / 255;
+    else if (greenAlpha >>> 16 !== cover * 255) {
       cover = (greenAlpha >>> 16) / 255;
       red = green = blue = 0;
       for (let start = corner; cover > 0 && start < stop; start += stride) {
