@@ -120,6 +120,14 @@ describe('the underlay', () => {
     expect(agreeing.length / covered.length).toBeGreaterThan(0.95);
   });
 
+  test('a hairline in a large picture still shows on a small board', () => {
+    const hairline = drawImage(1600, 1600, (canvas) =>
+      canvas.drawRect({ x: 800, y: 0, width: 2, height: 1600 }, Skia.Paint()),
+    );
+    const colorAt = paint(pattern, { scale: 10, live: { underlay: shown, picture: hairline } });
+    expect(colorAt(6, 3)).toBeLessThan(0xf0f0f0);
+  });
+
   test('it lies under or over the beads at its opacity, or is hidden', () => {
     const beaded = patternOf(12, 12, Array(144).fill(BLACK));
     const beadAndGap = (changes) => {

@@ -23,14 +23,15 @@ function placed({ canvas }, { camera, underlay }, draw) {
 export function paintPicture(pen, scene, opacity) {
   'worklet';
   const { picture } = scene;
-  const whole = { x: 0, y: 0, width: picture.width(), height: picture.height() };
-  const isSprite = Math.max(whole.width, whole.height) <= SPRITE_SIDE;
-  const filter = isSprite ? FilterMode.Nearest : FilterMode.Linear;
+  const [width, height] = [picture.width(), picture.height()];
+  const filter = Math.max(width, height) <= SPRITE_SIDE ? FilterMode.Nearest : FilterMode.Linear;
   const paint = Skia.Paint();
   paint.setAlphaf(opacity / 100);
-  placed(pen, scene, (rect) =>
-    pen.canvas.drawImageRectOptions(picture, whole, rect, filter, MipmapMode.Linear, paint),
-  );
+  placed(pen, scene, (rect) => {
+    // Drawing into a rectangle would switch mipmaps off, and a drawing's thin lines would drop out.
+    pen.canvas.scale(rect.width / width, rect.height / height);
+    pen.canvas.drawImageOptions(picture, -width / 2, -height / 2, filter, MipmapMode.Linear, paint);
+  });
   paint.dispose();
 }
 

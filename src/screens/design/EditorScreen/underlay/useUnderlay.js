@@ -38,7 +38,6 @@ export function useUnderlay({ pattern, onChange }) {
   return {
     value: underlay,
     board: { width: pattern.width, height: pattern.height },
-    above: traceable && underlay.above && underlay.opacity > 0,
     missing,
     traceable,
     adjusting,
@@ -54,7 +53,7 @@ export function useUnderlay({ pattern, onChange }) {
     stopAdjusting: () => setAdjusting(false),
     createSampler(colors) {
       if (!traceable) return () => EMPTY;
-      const allowed = colors?.length ? colors : solidColors(getPalette(pattern.paletteId));
+      const allowed = colors ?? solidColors(getPalette(pattern.paletteId));
       return createBeadSampler(underlay, pixels, allowed);
     },
     canvasProps: {
