@@ -49,9 +49,13 @@ export function squaredDifference(first, second) {
   if (hueGapSquared <= 0) return withoutHue;
 
   // The mean hue halves the angle between the two. Only near blue does it bring the rotation term.
-  const meanA = a1 * c2 + a2 * c1;
-  const meanB = b1 * c2 + b2 * c1;
-  const length = sqrt(meanA * meanA + meanB * meanB) || 1;
+  let meanA = a1 * c2 + a2 * c1;
+  let meanB = b1 * c2 + b2 * c1;
+  let length = sqrt(meanA * meanA + meanB * meanB);
+  if (length < 1e-9) {
+    // Opposite hues cancel, and their mean is a quarter turn past the lower one.
+    [meanA, meanB, length] = b1 > 0 ? [-b1, a1, c1] : [-b2, a2, c2];
+  }
   const hueScale = 1 + 0.015 * meanChroma * hueWeight(meanA / length, meanB / length);
   const unrotated = withoutHue + hueGapSquared / (hueScale * hueScale);
   if (meanB >= 0 && meanB >= -meanA) return unrotated;

@@ -51,7 +51,10 @@ test('CIEDE2000 agrees with culori', () => {
   const oracle = differenceCiede2000();
   fc.assert(
     fc.property(anyRgb, anyRgb, (first, second) => {
-      const difference = colorDifference(rgbToLab(first), rgbToLab(second));
+      const [one, other] = [first, second].map(rgbToLab);
+      // The formula jumps where hues are exactly opposite, and rounding decides which side is taken.
+      fc.pre(one.b * other.b >= 0 || Math.abs(one.a * other.b - other.a * one.b) > 1e-9);
+      const difference = colorDifference(one, other);
       return Math.abs(difference - oracle(rgbToHex(first), rgbToHex(second))) < 1e-5;
     }),
     { numRuns: 5000 },
