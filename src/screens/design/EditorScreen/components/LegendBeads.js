@@ -1,12 +1,13 @@
 // The colors in use with their counts. A tap draws with one; a second tap or a hold opens its menu.
-import { memo, useCallback, useDeferredValue, useEffect, useMemo, useRef } from 'react';
+import { memo, useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
-import { colorAt, colorLabel } from '../../../../../core/palettes/index.js';
+import { useShallow } from 'zustand/react/shallow';
+import { colorAt, colorLabel, getPalette } from '../../../../../core/palettes/index.js';
 import { BeadButton } from '../../../../components/beads/BeadButton.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
 import { useIsWide } from '../../../../hooks/useIsWide.js';
-import { useEditor, useEditorPalette, useEditorState } from '../editorContext.js';
+import { useEditor, useEditorState } from '../editorContext.js';
 
 const NARROWEST_BEAD = 54;
 const SIDE_COLUMNS = 6;
@@ -20,10 +21,24 @@ function useBeadWidth() {
   return useIsWide() ? NARROWEST_BEAD + 1 : Math.round(room / beadsInView);
 }
 
-const LegendBead = memo(function LegendBead({ color, count, selected, width, onMenu }) {
+function listedColors({ legend, color, pattern }) {
+  const palette = getPalette(pattern.paletteId);
+  const indexes = new Set(legend.map(({ index }) => index)).add(color);
+  return [...indexes].map((index) => colorAt(palette, index));
+}
+
+// Each bead follows its own count, so that a stroke does not render the whole list.
+const LegendBead = memo(function LegendBead({ color, width, onMenu }) {
   const { t } = useTranslation();
   const format = useFormat();
   const editor = useEditor();
+  const { index } = color;
+  const count = useEditorState(
+    ({ legend }) => legend.find((entry) => entry.index === index)?.count ?? 0,
+  );
+  const selected = useEditorState(
+    (state) => state.color === index && state.toolId === state.colorToolId,
+  );
   const openMenu = count > 0 ? () => onMenu(color) : undefined;
   const offersMenu = selected && openMenu;
   return (
@@ -34,20 +49,23 @@ const LegendBead = memo(function LegendBead({ color, count, selected, width, onM
       selected={selected}
       mark={offersMenu ? 'ellipsis-horizontal' : undefined}
       accessibilityHint={offersMenu ? t('editor.color.menuHint') : undefined}
-      onPress={offersMenu ? openMenu : () => editor.chooseColor(color.index)}
+      onPress={offersMenu ? openMenu : () => editor.chooseColor(index)}
       onLongPress={openMenu}
       style={{ width }}
     />
   );
 });
 
-const BeadList = memo(function BeadList({ entries, onMenu }) {
+export const LegendBeads = memo(function LegendBeads({ onMenu }) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const beadWidth = useBeadWidth();
   const list = useRef(null);
   const inView = useRef({ start: 0, width: Infinity });
-  const chosenPlace = entries.findIndex((entry) => entry.selected);
+  const colors = useEditorState(useShallow(listedColors));
+  const chosenPlace = useEditorState(({ color }) =>
+    colors.findIndex(({ index }) => index === color),
+  );
 
   const revealChosen = useCallback(() => {
     const { start, width } = inView.current;
@@ -67,9 +85,9 @@ const BeadList = memo(function BeadList({ entries, onMenu }) {
       ref={list}
       role="group"
       aria-label={t('editor.legend')}
-      data={entries}
-      keyExtractor={({ color }) => color.code}
-      renderItem={({ item }) => <LegendBead {...item} width={beadWidth} onMenu={onMenu} />}
+      data={colors}
+      keyExtractor={(color) => color.code}
+      renderItem={({ item }) => <LegendBead color={item} width={beadWidth} onMenu={onMenu} />}
       windowSize={3}
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.beads}
@@ -80,25 +98,6 @@ const BeadList = memo(function BeadList({ entries, onMenu }) {
     />
   );
 });
-
-export function LegendBeads({ onMenu }) {
-  const palette = useEditorPalette();
-  const legend = useEditorState((state) => state.legend);
-  const chosen = useEditorState((state) => state.color);
-  const laysColor = useEditorState((state) => state.toolId === state.colorToolId);
-  const isInUse = legend.some(({ index }) => index === chosen);
-  const entries = useMemo(
-    () =>
-      (isInUse ? legend : [...legend, { index: chosen, count: 0 }]).map(({ index, count }) => ({
-        color: colorAt(palette, index),
-        count,
-        selected: laysColor && index === chosen,
-      })),
-    [chosen, isInUse, laysColor, legend, palette],
-  );
-  // The counts can wait a frame; the next stroke cannot.
-  return <BeadList entries={useDeferredValue(entries)} onMenu={onMenu} />;
-}
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0 },
