@@ -1,6 +1,6 @@
 // A palette's colors by hue, searchable by code and name, to pick one or several.
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { groupByHue } from '../../../core/palettes/hueFamilies.js';
@@ -13,6 +13,7 @@ import { Sheet } from '../overlays/Sheet.js';
 import { Fill } from '../Row.js';
 import { EmptyState } from '../States.js';
 import { BeadButton } from './BeadButton.js';
+import { HueShortcuts } from './HueShortcuts.js';
 
 const itemsOf = ({ family, heading, colors }) => [
   ...(heading && colors.length > 0 ? [{ key: family, heading }] : []),
@@ -20,9 +21,8 @@ const itemsOf = ({ family, heading, colors }) => [
 ];
 
 // Many brands have codes but no names, and none has them in every language, so a hue's name counts.
-function useItems(colors, recent, query) {
+function useItems(colors, groups, recent, query) {
   const { t } = useTranslation();
-  const groups = useMemo(() => groupByHue(colors), [colors]);
   const headed = (group) => ({ ...group, heading: t(`editor.hues.${group.family}`) });
   const words = foldText(query);
   if (!words) return [{ family: 'recent', colors: recent }, ...groups].map(headed).flatMap(itemsOf);
@@ -39,13 +39,19 @@ function ColorGrid({ colors, recent, selected, onPick }) {
   const [query, setQuery] = useState('');
   const narrowest = colors.some((color) => color.name) ? 74 : 60;
   const columns = Math.floor(Math.min(540, useWindowDimensions().width) / narrowest);
-  const items = useItems(colors, recent, query);
+  const groups = useMemo(() => groupByHue(colors), [colors]);
+  const items = useItems(colors, groups, recent, query);
+  const list = useRef(null);
+  const jumpTo = (family) =>
+    list.current.scrollToIndex({ index: items.findIndex(({ key }) => key === family) });
   return (
     <>
       <SearchField placeholder={t('patterns.searchColors')} value={query} onChangeText={setQuery} />
+      {!query && <HueShortcuts groups={groups} onPick={jumpTo} />}
       <Fill>
         <FlashList
           key={query}
+          ref={list}
           data={items}
           numColumns={columns}
           keyExtractor={(item) => item.key}

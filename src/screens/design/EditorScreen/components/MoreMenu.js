@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { IconButton } from '../../../../components/IconButton.js';
 import { ListRow, SectionTitle } from '../../../../components/ListRow.js';
 import { Sheet } from '../../../../components/overlays/Sheet.js';
+import { useAction } from '../../../../hooks/useAction.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
 import { useSheet } from '../../../../hooks/useSheet.js';
 import { updatePattern } from '../../../../stores/patternStore.js';
@@ -79,10 +80,10 @@ export function MoreMenu({ title, onChooseTool, onArrange, onShowLoose, onUnderl
   // A new key gives the resize form the pattern's present size each time.
   const [resizeKey, setResizeKey] = useState(0);
 
-  async function rename() {
+  const [rename] = useAction(async () => {
     const newTitle = await askTitle(title);
     if (newTitle && newTitle !== title) await updatePattern(editor.id, { title: newTitle });
-  }
+  });
 
   const on = {
     chooseTool: onChooseTool,

@@ -1,7 +1,5 @@
 // The canvas and what floats over it. Strokes pass between it and the session without a render.
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { colorAt, getPalette } from '../../../../../core/palettes/index.js';
 import { mirrorsOf } from '../../../../../core/tools/index.js';
 import { BeadCanvas } from '../../../../components/BeadCanvas/index.js';
@@ -9,7 +7,7 @@ import { LedStatusPill } from '../../../../components/LedStatusPill.js';
 import { Fill } from '../../../../components/Row.js';
 import { feelPick } from '../../../../services/haptics.js';
 import { useEditorPreferences } from '../../../../stores/editorPreferences.js';
-import { space } from '../../../../theme/index.js';
+import { makeStyles } from '../../../../theme/index.js';
 import { useEditor, useEditorState } from '../editorContext.js';
 import { UnderlayBar } from '../underlay/index.js';
 import { useSaveAndOpen } from '../useNextSteps.js';
@@ -25,7 +23,7 @@ function colorsToTraceWith({ toolId, traceColors, legend, pattern }) {
 }
 
 export function Stage({ pattern, underlay, showsLoose, onHideLoose }) {
-  const { t } = useTranslation();
+  const styles = useStyles();
   const editor = useEditor();
   const saveAndOpen = useSaveAndOpen();
   const canvas = useRef(null);
@@ -54,11 +52,15 @@ export function Stage({ pattern, underlay, showsLoose, onHideLoose }) {
   const pickColor = (peg) => editor.pickAt(peg, sampler()) && feelPick();
 
   return (
-    <Fill>
+    <Fill style={styles.stage}>
       {showsLoose && <LooseBeadsNotice canvas={canvas} onClose={onHideLoose} />}
+      <LedStatusPill
+        patternId={editor.id}
+        onPress={() => saveAndOpen('LedPreview')}
+        style={styles.led}
+      />
       <BeadCanvas
         ref={canvas}
-        accessibilityLabel={t('editor.board', { width: pattern.width, height: pattern.height })}
         pattern={pattern}
         view={view}
         rulers={rulers}
@@ -75,24 +77,13 @@ export function Stage({ pattern, underlay, showsLoose, onHideLoose }) {
         onThreeFingerTap={() => editor.redo() && feelPick()}
         {...underlay.canvasProps}
       />
-      <View style={styles.notices}>
-        <LedStatusPill patternId={editor.id} onPress={() => saveAndOpen('LedPreview')} />
-        <TravelNotice />
-      </View>
+      <TravelNotice />
       <UnderlayBar underlay={underlay} />
     </Fill>
   );
 }
 
-const styles = StyleSheet.create({
-  // Clear of the rulers.
-  notices: {
-    position: 'absolute',
-    top: space.xl + space.xs,
-    left: space.xxl,
-    right: space.xxl,
-    alignItems: 'center',
-    gap: space.xs,
-    pointerEvents: 'box-none',
-  },
-});
+const useStyles = makeStyles((theme) => ({
+  stage: { backgroundColor: theme.stage },
+  led: { alignSelf: 'center' },
+}));

@@ -2,6 +2,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { BAR_ROOM } from '../../../../components/BeadCanvas/CanvasBar.js';
 import { Text } from '../../../../components/Text.js';
 import { makeStyles, radius, space } from '../../../../theme/index.js';
 import { useEditorState } from '../editorContext.js';
@@ -31,6 +32,9 @@ export function TravelNotice() {
 
 const useStyles = makeStyles((theme) => ({
   pill: {
+    position: 'absolute',
+    bottom: BAR_ROOM,
+    alignSelf: 'center',
     paddingHorizontal: space.md,
     paddingVertical: 6,
     borderRadius: radius.round,

@@ -2,6 +2,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { revealUnderlay } from '../../../../../core/underlay/place.js';
 import { useIsWide } from '../../../../hooks/useIsWide.js';
 import { makeStyles, space } from '../../../../theme/index.js';
 import { useEditor, useEditorState } from '../editorContext.js';
@@ -30,9 +31,9 @@ export function Workspace({ title }) {
   function chooseTool(toolId) {
     setIsArranging(false);
     editor.chooseTool(toolId);
-    if (toolId !== 'trace' || underlay.traceable) return;
-    if (pattern.underlay?.visible === false) setUnderlay({ ...pattern.underlay, visible: true });
-    else underlay.open();
+    if (toolId !== 'trace') return;
+    if (!pattern.underlay || underlay.missing) underlay.open();
+    else setUnderlay(revealUnderlay(pattern.underlay));
   }
 
   function controls() {
