@@ -1,6 +1,8 @@
 // Inventories and Check stock, through the screens.
 import { getPalette } from '../../core/palettes/index.js';
 import { button, openApp, openTab, restartApp, shownText, tap } from './support/app.js';
+import { convertFile, facts } from './support/converter.js';
+import { asFile, lakeAtSunset } from './support/pictures.js';
 import { answer, choose, inventoryRecords, openFromEditor } from './support/stock.js';
 import { expect, test } from './support/test.js';
 
@@ -180,4 +182,17 @@ test('a colour is removed, and an inventory is renamed and deleted', async ({ pa
   await tap(page, 'Delete');
   await answer(page, 'Delete');
   await expect(shownText(page, 'Know which beads you have')).toBeVisible();
+});
+
+test('a photo converted with "My inventory only" needs no other bead', async ({ page }) => {
+  await openWith(page, { Drawer: { [RED]: 9000, 'Hama|5|H01': 9000, 'Hama|5|H18': 9000 } });
+  await convertFile(page, await asFile(lakeAtSunset()));
+  await row(page, '2. Beads').tap();
+  await choose(page, 'My inventory only · Drawer');
+  await expect(facts(page)).toContainText(' 3 colours');
+  await tap(page, 'Generate');
+  await tap(page, 'Make and share');
+  await tap(page, 'Check stock');
+  await expect(shownText(page, 'You have enough of every colour.')).toBeVisible();
+  await expect(row(page, /On hand 9,000, Short 0$/)).toHaveCount(3);
 });
