@@ -68,7 +68,9 @@ function sendableDetails(record) {
 }
 
 export const isSendable = (record) =>
-  !record.sync.conflict && isUnsent(withSync(record, { changedAt: sendableDetails(record) }));
+  !record.sync.conflict &&
+  isUnsent(record) &&
+  isUnsent(withSync(record, { changedAt: sendableDetails(record) }));
 
 function sendableUnderlay(record) {
   if (!record.underlay || awaitsUpload(record)) return null;

@@ -73,6 +73,16 @@ export async function openPatternShelf({ owner, storage, isSynced = true, now = 
     isBehind: writer.isBehind,
     records: () => Object.values(getState().records),
 
+    /** A function that lists the records that pass `test`, looking again only after a change. */
+    filtered(test) {
+      let source, found;
+      return () => {
+        const { records } = getState();
+        if (records !== source) [source, found] = [records, Object.values(records).filter(test)];
+        return found;
+      };
+    },
+
     save: (...patterns) => commit(patterns.map(noted)),
     remove: (...ids) =>
       commit(ids.map((id) => [id, isSynced ? noteDeletion(recordOf(id), moment()) : null])),

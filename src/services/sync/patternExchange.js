@@ -14,6 +14,8 @@ function firstBatch(records) {
 }
 
 export function createPatternExchange({ shelf, line, isBeingEdited }) {
+  const listSendable = shelf.filtered(isSendable);
+
   /** Commits all but what would change under the user's hand, and says whether that was all. */
   async function take(entries) {
     const safe = entries.filter(
@@ -39,26 +41,31 @@ export function createPatternExchange({ shelf, line, isBeingEdited }) {
     );
   }
 
+  /** Whether the refusal was one that the records now reflect, so that the rest can go again. */
+  async function mend({ code, details }) {
+    if (code === 'sync.conflict') {
+      await takeEach(details.patterns, takeConflict);
+      return true;
+    }
+    if (code !== 'account.pictureMissing') return false;
+    return take([[details.patternId, noteLostPicture(shelf.recordOf(details.patternId))]]);
+  }
+
   /** A pattern that the server refuses goes to `onRefusal`, and holds up no other. */
   async function push(onRefusal) {
     const done = new Set();
-    const nextBatch = () =>
-      firstBatch(shelf.records().filter((record) => !done.has(record.id) && isSendable(record)));
+    const nextBatch = () => firstBatch(listSendable().filter(({ id }) => !done.has(id)));
 
     for (let batch = nextBatch(); batch.length; batch = nextBatch()) {
       try {
         await send(batch);
         for (const { id } of batch) done.add(id);
       } catch (error) {
-        const { patterns: conflicts, patternId: id } = error.details ?? {};
-        if (conflicts) await takeEach(conflicts, takeConflict);
-        else if (!id) throw error;
-        else if (error.code === 'account.pictureMissing')
-          await take([[id, noteLostPicture(shelf.recordOf(id))]]);
-        else {
-          done.add(id);
-          onRefusal(id, error);
-        }
+        if (await mend(error)) continue;
+        const id = error.details?.patternId;
+        if (!id) throw error;
+        done.add(id);
+        onRefusal(id, error);
       }
     }
   }

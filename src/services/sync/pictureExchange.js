@@ -2,16 +2,18 @@
 import { awaitsUpload, withSync } from '../../../core/sync/localChanges.js';
 
 export function createPictureExchange({ shelf, files, server }) {
+  const listTraced = shelf.filtered(({ underlay }) => underlay);
   const attempts = new Map();
+  let present = new Set();
 
   const notePicture = (id, picture) =>
     shelf.recordOf(id) && shelf.commit([[id, withSync(shelf.recordOf(id), { picture })]]);
 
   async function upload({ id, underlay: { file } }) {
     // A duplicated pattern shares its picture with the original.
-    const twin = shelf
-      .records()
-      .find(({ sync }) => sync.picture?.file === file && !('underlay' in sync.changedAt));
+    const twin = listTraced().find(
+      ({ sync }) => sync.picture?.file === file && !('underlay' in sync.changedAt),
+    );
     if (twin) return notePicture(id, twin.sync.picture);
     const uri = await files.uriOf(file);
     if (uri) return notePicture(id, { file, mediaId: (await server.upload(uri)).id });
@@ -24,11 +26,18 @@ export function createPictureExchange({ shelf, files, server }) {
     await files.write(picture.file, await server.download(picture.mediaId));
   }
 
+  // Listing files blocks a phone's JavaScript thread, perhaps in the middle of a stroke. A file
+  // stays for as long as a pattern names it, so only an unfamiliar name calls for a new listing.
+  async function notePresent(names) {
+    const listed = names.every((name) => present.has(name)) ? present : new Set(await files.list());
+    present = new Set(names.filter((name) => listed.has(name)));
+  }
+
   return {
     /** Newest first, but a picture that has failed goes behind the others. */
     async listWaiting() {
-      const traced = shelf.records().filter(({ underlay }) => underlay);
-      const present = new Set(traced.length ? await files.list() : []);
+      const traced = listTraced();
+      await notePresent(traced.map(({ underlay }) => underlay.file));
       const tries = ({ underlay }) => attempts.get(underlay.file) ?? 0;
       return traced
         .filter((record) => awaitsUpload(record) || !present.has(record.underlay.file))
