@@ -1,6 +1,4 @@
 // Three devices with wrong clocks edit at random, through dropped requests, dropped replies and kills.
-import { randomUUID } from 'node:crypto';
-
 import fc from 'fast-check';
 
 import { startDevice } from '../../../test/support/syncDevice.js';
@@ -18,9 +16,13 @@ import {
 
 const DAY = 24 * 3600_000;
 const CLOCK_ERRORS = [0, -400 * DAY, 3 * DAY];
-const STEPS = 160;
+const MOVES = 100;
 
 const server = setUpTestServer();
+
+// Ids rise, so that every device lists its patterns in one order and a seed always plays alike.
+let lastId = 1e11;
+const nextId = () => `00000000-0000-4000-8000-${++lastId}`;
 
 const idsOf = (records) => records.map(({ id }) => id);
 const withOne =
@@ -29,7 +31,7 @@ const withOne =
     const ids = list(device);
     return ids.length && act(device, ids[pick % ids.length], step, story);
   };
-const onPattern = (act) => withOne((device) => Object.keys(device.patterns()), act);
+const onPattern = (act) => withOne((device) => Object.keys(device.patterns()).sort(), act);
 const onInventory = (act) => withOne((device) => idsOf(device.stockroom.list()), act);
 const conflictsOf = (device) => idsOf(device.shelf.records().filter(({ sync }) => sync.conflict));
 
@@ -39,7 +41,7 @@ function keepBoth(device, id, _step, story) {
   // Beads are only ever added, so a version that holds all of the other's would be a false conflict.
   expect(mine).not.toEqual(expect.arrayContaining(theirs));
   expect(theirs).not.toEqual(expect.arrayContaining(mine));
-  const copy = { id: randomUUID(), title: 'Copy' };
+  const copy = { id: nextId(), title: 'Copy' };
   story.names[copy.id] = copy.title;
   return device.shelf.keepBoth(id, copy);
 }
@@ -55,7 +57,10 @@ const syncWith =
 
 // Each does something on one device, and notes in the story what must hold in the end.
 const ACTIONS = {
-  create: [2, async (device, _, story) => (story.names[await createBlank(device)] = 'Fox')],
+  create: [
+    2,
+    async (device, _, story) => (story.names[await createBlank(device, { id: nextId() })] = 'Fox'),
+  ],
   draw: [
     14,
     onPattern((device, id, step, story) => {
@@ -104,19 +109,35 @@ const ACTIONS = {
   kill: [5, (device, { pick }) => syncUntilKilled(device, pick % 6)],
 };
 
-const moves = fc.array(
-  fc.record({
-    action: fc.oneof(
-      ...Object.entries(ACTIONS).map(([name, [weight]]) => ({
-        weight,
-        arbitrary: fc.constant(name),
-      })),
-    ),
-    device: fc.nat(CLOCK_ERRORS.length - 1),
-    pick: fc.nat(59),
-  }),
-  { minLength: STEPS, maxLength: STEPS },
-);
+const move = fc.record({
+  action: fc.oneof(
+    ...Object.entries(ACTIONS).map(([name, [weight]]) => ({
+      weight,
+      arbitrary: fc.constant(name),
+    })),
+  ),
+  device: fc.nat(CLOCK_ERRORS.length - 1),
+  pick: fc.nat(59),
+});
+
+// Chance alone seldom lets one device build on a change whose reply another never got.
+const relay = fc
+  .tuple(move, fc.constantFrom('draw', 'rename'))
+  .map(([{ device, pick }, action]) => {
+    const on = (offset) => (name) => ({
+      action: name,
+      device: (device + offset) % CLOCK_ERRORS.length,
+      pick: pick * 2,
+    });
+    return [...['sync', action, 'loseReply'].map(on(0)), ...['sync', action, 'sync'].map(on(1))];
+  });
+
+const moves = fc
+  .array(fc.oneof({ weight: 9, arbitrary: move }, { weight: 1, arbitrary: relay }), {
+    minLength: MOVES,
+    maxLength: MOVES,
+  })
+  .map((list) => list.flat());
 
 async function contentsOf(device) {
   const contents = {};
