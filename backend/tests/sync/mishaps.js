@@ -19,8 +19,7 @@ export async function syncUntilKilled(device, storageCalls) {
   await device.restart();
 }
 
-export async function createBlank(device, fields) {
-  const id = randomUUID();
+export async function createBlank(device, id = randomUUID()) {
   await device.shelf.save({
     id,
     title: 'Fox',
@@ -33,7 +32,6 @@ export async function createBlank(device, fields) {
     underlay: null,
     createdAt: 1,
     updatedAt: 1,
-    ...fields,
   });
   return id;
 }

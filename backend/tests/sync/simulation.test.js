@@ -59,7 +59,7 @@ const syncWith =
 const ACTIONS = {
   create: [
     2,
-    async (device, _, story) => (story.names[await createBlank(device, { id: nextId() })] = 'Fox'),
+    async (device, _, story) => (story.names[await createBlank(device, nextId())] = 'Fox'),
   ],
   draw: [
     14,
