@@ -6,7 +6,7 @@ import { startSession } from '../../backend/services/accounts/sessions.js';
 export async function makeUser(ctx, traits = {}) {
   const tag = randomBytes(5).toString('hex');
   const {
-    email = `crafter-${tag}@example.com`,
+    email = `${tag}@example.com`,
     displayName = `Crafter ${tag}`,
     bio = '',
     locale = 'en',

@@ -9,10 +9,7 @@ import { areOnTerms } from './bids.js';
 
 const MESSAGE = `id, seq AS number, sender_id, text, ${mediaUrlSql('image_id')} AS image_url, at`;
 
-/** SQL for how many messages `side` has yet to read in the thread of the bid aliased `b`. */
-export const unreadSql = (side) => `(
-  SELECT count(*) FROM messages m
-  WHERE m.thread_id = b.id AND m.seq > b.${side}_read AND m.sender_id <> b.${side}_id)`;
+const OTHER = { client: 'maker', maker: 'client' };
 
 /** A hidden request leaves the lists of all its bidders but the chosen one. */
 export const SHOWS_TO_BIDDER = '(NOT r.hidden OR r.maker_id = b.maker_id)';
@@ -83,6 +80,7 @@ export async function sendMessage(ctx, user, { threadId, text = '', imageId }) {
   return ctx.db.one(
     `WITH thread AS (
        UPDATE bids SET last_message = last_message + 1,
+         ${OTHER[side]}_unread = ${OTHER[side]}_unread + 1,
          ${side}_read = ${side}_read + (${side}_read = last_message)::integer
        WHERE id = $1 RETURNING last_message)
      INSERT INTO messages (thread_id, seq, sender_id, text, image_id, at)
@@ -92,24 +90,27 @@ export async function sendMessage(ctx, user, { threadId, text = '', imageId }) {
 }
 
 export async function markRead(ctx, user, { threadId, number }) {
-  const { side } = await findOwnThread(ctx, user, threadId);
+  const { side, lastMessage } = await findOwnThread(ctx, user, threadId);
+  // Subtracting, unlike counting afresh, cannot miss a message that arrives meanwhile.
   await ctx.db.run(
-    `UPDATE bids SET ${side}_read = greatest(${side}_read, least($2::bigint, last_message))
-     WHERE id = $1`,
-    [threadId, number],
+    `UPDATE bids b SET ${side}_read = $2, ${side}_unread = greatest(0, ${side}_unread - (
+       SELECT count(*) FROM messages m
+       WHERE thread_id = $1 AND m.seq > b.${side}_read AND m.seq <= $2 AND sender_id <> $3))
+     WHERE id = $1 AND ${side}_read < $2`,
+    [threadId, Math.min(number, lastMessage), user.id],
   );
 }
 
-export function countUnread({ db }, user) {
-  const total = (side, isListed) => `(
-    SELECT coalesce(sum(${unreadSql(side)}), 0) FROM bids b JOIN requests r ON r.id = b.request_id
-    WHERE b.${side}_id = $1 AND b.${side}_read < b.last_message AND ${isListed})`;
-  return db.one(
-    `SELECT ${total('client', true)} AS mine, ${total('maker', SHOWS_TO_BIDDER)} AS jobs,
-            (SELECT count(*) FROM requests WHERE maker_id = $1 AND status = 'paid') AS jobs_to_start`,
+export const countUnread = ({ db }, user) =>
+  db.one(
+    `SELECT
+       (SELECT coalesce(sum(client_unread), 0) FROM bids
+        WHERE client_id = $1 AND client_unread > 0) AS mine,
+       (SELECT coalesce(sum(maker_unread), 0) FROM bids b JOIN requests r ON r.id = b.request_id
+        WHERE b.maker_id = $1 AND maker_unread > 0 AND ${SHOWS_TO_BIDDER}) AS jobs,
+       (SELECT count(*) FROM requests WHERE maker_id = $1 AND status = 'paid') AS jobs_to_start`,
     [user.id],
   );
-}
 
 export async function mayViewChatPicture(ctx, mediaId, viewer) {
   if (!viewer) return false;

@@ -4,7 +4,6 @@ import { notFound } from '../../Refusal.js';
 import { notBlocked } from '../community/visibility.js';
 import { transfersJson } from '../payments/transferLists.js';
 import { takesBids } from './bids.js';
-import { unreadSql } from './chat.js';
 import { BID_STATE, personWithId, PUBLIC_COLUMNS } from './lists.js';
 
 // An open request is public. After that it is for its parties, its bidders and operators.
@@ -15,7 +14,7 @@ const VISIBLE = `($3 OR $2 IN (r.client_id, r.maker_id) OR NOT r.hidden AND (
 const viewerValues = (viewer) => [viewer?.id, viewer?.isOperator ?? false];
 
 function readBids({ db }, request, viewer, role, isJudge) {
-  const unread = isJudge ? 0 : unreadSql(role === 'client' ? 'client' : 'maker');
+  const unread = isJudge ? 0 : `b.${role === 'client' ? 'client' : 'maker'}_unread`;
   return db.many(
     `SELECT b.id, b.price_fen, b.days, b.note, ${BID_STATE} AS state, ${unread} AS unread,
             ${personWithId('b.maker_id')} AS maker

@@ -11,7 +11,8 @@ const ERASURES = [
   'UPDATE requests SET tracking = NULL WHERE client_id = $1 OR maker_id = $1',
   `UPDATE request_events SET note = NULL FROM requests
    WHERE id = request_id AND (client_id = $1 OR maker_id = $1)`,
-  "UPDATE bids SET note = '', withdrawn = true WHERE maker_id = $1",
+  "UPDATE bids SET note = '', withdrawn = true, client_unread = 0 WHERE maker_id = $1",
+  'UPDATE bids SET maker_unread = 0 WHERE client_id = $1 AND maker_unread > 0',
   'DELETE FROM messages WHERE sender_id = $1',
 ];
 

@@ -4,7 +4,7 @@ import { fetchPage } from '../../database/fetchPage.js';
 import { personJson } from '../accounts/people.js';
 import { notBlocked } from '../community/visibility.js';
 import { mediaUrlSql } from '../media/index.js';
-import { SHOWS_TO_BIDDER, unreadSql } from './chat.js';
+import { SHOWS_TO_BIDDER } from './chat.js';
 
 export const personWithId = (column) =>
   `(SELECT ${personJson('u')} FROM users u WHERE u.id = ${column})`;
@@ -33,8 +33,7 @@ export const listOwnRequests = ({ db }, user, page) =>
     db,
     page,
     `SELECT r.seq, ${PUBLIC_COLUMNS}, r.price_fen, ${personWithId('r.maker_id')} AS maker,
-       (SELECT coalesce(sum(${unreadSql('client')}), 0) FROM bids b
-        WHERE b.request_id = r.id AND b.client_read < b.last_message) AS unread
+       (SELECT coalesce(sum(client_unread), 0) FROM bids WHERE request_id = r.id) AS unread
      FROM requests r WHERE r.seq < $1 AND r.client_id = $3 ORDER BY r.seq DESC LIMIT $2`,
     [user.id],
   );
@@ -49,7 +48,7 @@ export const listJobs = ({ db }, user, page) =>
     db,
     page,
     `SELECT b.seq, ${PUBLIC_COLUMNS}, b.price_fen, ${BID_STATE} AS bid_state,
-            ${unreadSql('maker')} AS unread
+            b.maker_unread AS unread
      FROM bids b JOIN requests r ON r.id = b.request_id
      WHERE b.seq < $1 AND b.maker_id = $3 AND ${SHOWS_TO_BIDDER}
      ORDER BY b.seq DESC LIMIT $2`,

@@ -27,6 +27,15 @@ test("unread counts the other side's messages until they are read", async () => 
   expect((await unreadOf(client)).mine).toBe(1);
 });
 
+test('reading while messages arrive leaves the exact count', async () => {
+  const job = await makeCommission(server, 'open');
+  const saySix = () => Array.from({ length: 6 }, () => say(job.maker, job, 'Hi').expect(200));
+  await Promise.all(saySix());
+  const reads = [2, 4, 4, 3].map((number) => job.client.put(`${job.thread}/read`, { number }));
+  await Promise.all([...saySix(), ...reads]);
+  expect((await unreadOf(job.client)).mine).toBe(8);
+});
+
 test('a paid job calls for its maker until they start', async () => {
   const { maker, path } = await makeCommission(server, 'paid');
   expect((await unreadOf(maker)).jobsToStart).toBe(1);

@@ -25,7 +25,7 @@ export function ProfileCard({ user }) {
         <Avatar person={user} size={PICTURE_SIZE} />
         <Fill>
           <Text variant="heading">{user.displayName}</Text>
-          <Text variant="subtitle" tone="muted">
+          <Text variant="subtitle" tone="muted" numberOfLines={1} ellipsizeMode="middle">
             {showAddress(user.email ?? user.phone)}
           </Text>
         </Fill>

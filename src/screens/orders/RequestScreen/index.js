@@ -6,6 +6,7 @@ import {
   QueryPlaceholder,
 } from '../../../components/QueryStates.js';
 import { Screen } from '../../../components/Screen.js';
+import { useSheet } from '../../../hooks/useSheet.js';
 import { useWords } from '../useWords.js';
 import { Bids } from './components/Bids.js';
 import { Brief } from './components/Brief.js';
@@ -19,6 +20,8 @@ import { useRequest } from './useRequest.js';
 export function RequestScreen({ route }) {
   const { t, titleOf } = useWords();
   const query = useRequest(route.params.requestId);
+  // Held here, because signing in to bid loads the request afresh.
+  const bidSheet = useSheet();
   const request = query.error?.status === 404 ? null : query.data;
   if (!request) {
     return (
@@ -36,24 +39,16 @@ export function RequestScreen({ route }) {
       title={isAwarded ? titleOf(request) : t('commissions.request')}
       actions={<MoreMenu request={request} />}
       refreshControl={<PullToRefresh query={query} />}
-      footer={renderNextStep(request)}
+      footer={renderNextStep({ request, bidSheet })}
     >
       <QueryOfflineBanner query={query} />
       {request.hidden && <Banner tone="warning" message={t('commissions.hidden')} />}
       <Guidance request={request} />
-      {isAwarded ? (
-        <>
-          <Bids request={request} />
-          <Delivery request={request} />
-          <Progress request={request} />
-          <Brief request={request} />
-        </>
-      ) : (
-        <>
-          <Brief request={request} />
-          <Bids request={request} />
-        </>
-      )}
+      {request.deal && <Bids request={request} />}
+      {isAwarded && <Delivery request={request} />}
+      {isAwarded && <Progress request={request} />}
+      <Brief request={request} />
+      {!request.deal && <Bids request={request} />}
     </Screen>
   );
 }

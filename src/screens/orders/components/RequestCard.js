@@ -40,9 +40,13 @@ export function RequestCard({ request, showStatus, children }) {
           <Text variant="strong" numberOfLines={2}>
             {titleOf(request)}
           </Text>
-          <Text variant="note" tone="muted">
-            {facts.join(' · ')}
-          </Text>
+          <Row wrap gap={0} style={styles.facts}>
+            {facts.map((fact) => (
+              <Text key={fact} variant="note" tone="muted">
+                {fact}
+              </Text>
+            ))}
+          </Row>
           <Row gap={6}>
             <Avatar person={person} size={18} />
             <Text variant="note" tone="muted" numberOfLines={1} style={styles.name}>
@@ -87,6 +91,7 @@ const useStyles = makeStyles((theme) => ({
     backgroundColor: theme.chip,
   },
   words: { gap: space.xs },
+  facts: { columnGap: space.md },
   name: { flex: 1 },
   price: { flexGrow: 1 },
 }));

@@ -14,13 +14,12 @@ export function ViewablePicture({ url, size }) {
   const title = t('commissions.picture');
   return (
     <>
-      <Touchable label={t('commissions.viewPicture')} onPress={viewer.open}>
-        <RemoteImage
-          small
-          isPrivate
-          url={url}
-          style={[styles.square, { width: size, height: size }]}
-        />
+      <Touchable
+        label={t('commissions.viewPicture')}
+        onPress={viewer.open}
+        style={{ width: size, height: size }}
+      >
+        <RemoteImage small isPrivate url={url} style={styles.square} />
       </Touchable>
       <Sheet tall flush scroll={false} title={title} {...viewer.props}>
         <RemoteImage isPrivate url={url} label={title} contentFit="contain" style={styles.whole} />
@@ -30,6 +29,6 @@ export function ViewablePicture({ url, size }) {
 }
 
 const useStyles = makeStyles((theme) => ({
-  square: { borderRadius: radius.field, backgroundColor: theme.chip },
+  square: { flex: 1, borderRadius: radius.field, backgroundColor: theme.chip },
   whole: { flex: 1 },
 }));

@@ -2,19 +2,18 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { readMessage } from '../../../../../core/commissions/fields.js';
 import { IconButton } from '../../../../components/IconButton.js';
+import { MessageBar } from '../../../../components/MessageBar.js';
 import { Row } from '../../../../components/Row.js';
 import { useAction } from '../../../../hooks/useAction.js';
 import { useLeaveGuard } from '../../../../hooks/useLeaveGuard.js';
 import { usePicturePicker } from '../../../../hooks/usePicturePicker.js';
-import { makeStyles, radius, space, TOUCH_SIZE, useTheme } from '../../../../theme/index.js';
+import { radius } from '../../../../theme/index.js';
 
 export function Composer({ onSend }) {
-  const styles = useStyles();
-  const theme = useTheme();
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const [picture, setPicture] = useState(null);
@@ -47,7 +46,13 @@ export function Composer({ onSend }) {
           />
         </Row>
       )}
-      <Row gap={6} style={styles.bar}>
+      <MessageBar
+        label={t('commissions.chat.message')}
+        value={text}
+        onChangeText={setText}
+        canSend={hasDraft && !isSending}
+        onSend={send}
+      >
         <IconButton
           icon="image-outline"
           size={24}
@@ -55,48 +60,12 @@ export function Composer({ onSend }) {
           disabled={picker.busy}
           onPress={picker.open}
         />
-        <TextInput
-          multiline
-          aria-label={t('commissions.chat.message')}
-          placeholder={t('commissions.chat.message')}
-          placeholderTextColor={theme.muted}
-          keyboardAppearance={theme.isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={1.6}
-          value={text}
-          onChangeText={setText}
-          style={styles.input}
-        />
-        <IconButton
-          selected
-          icon="arrow-up"
-          label={t('common.send')}
-          aria-selected={undefined}
-          disabled={!hasDraft || isSending}
-          onPress={send}
-        />
-      </Row>
+      </MessageBar>
       {picker.sheet}
     </>
   );
 }
 
-const useStyles = makeStyles((theme) => ({
-  bar: { alignItems: 'flex-end' },
+const styles = StyleSheet.create({
   preview: { width: 72, height: 72, borderRadius: radius.field },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: TOUCH_SIZE,
-    maxHeight: 132,
-    // Grows with its text, as it does on a phone unasked.
-    fieldSizing: 'content',
-    paddingHorizontal: space.lg,
-    paddingVertical: 11,
-    borderRadius: TOUCH_SIZE / 2,
-    borderWidth: 1,
-    borderColor: theme.line,
-    fontSize: 16,
-    color: theme.text,
-    backgroundColor: theme.card,
-  },
-}));
+});

@@ -1,4 +1,5 @@
 // One message, under its time where the talk had paused and a line where the unread ones begin.
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { Avatar } from '../../../../components/Avatar.js';
@@ -10,7 +11,14 @@ import { useWords } from '../../useWords.js';
 
 const PAUSE_MS = 10 * 60_000;
 
-export function Message({ message, earlier, sender, isOwn, isNamed, isFirstUnread }) {
+export const Message = memo(function Message({
+  message,
+  earlier,
+  sender,
+  isOwn,
+  isNamed,
+  isFirstUnread,
+}) {
   const styles = useStyles();
   const { t, format, nameOf } = useWords();
   const { text, imageUrl, at } = message;
@@ -55,7 +63,7 @@ export function Message({ message, earlier, sender, isOwn, isNamed, isFirstUnrea
       </Row>
     </View>
   );
-}
+});
 
 const useStyles = makeStyles((theme) => ({
   message: { paddingTop: space.sm, gap: space.sm },

@@ -104,7 +104,7 @@ function stepFor(request) {
   return status === 'completed' && role === 'maker' ? SeeEarnings : null;
 }
 
-export function renderNextStep(request) {
-  const Step = stepFor(request);
-  return Step && <Step request={request} />;
+export function renderNextStep(props) {
+  const Step = stepFor(props.request);
+  return Step && <Step {...props} />;
 }

@@ -6,16 +6,14 @@ import { readPrice, writePrice } from '../../../../../core/money/price.js';
 import { readNumber } from '../../../../../core/text/readNumber.js';
 import { Button } from '../../../../components/Button.js';
 import { TextsSheet } from '../../../../components/commerce/TextsSheet.js';
-import { useSheet } from '../../../../hooks/useSheet.js';
 import { useSignInFirst } from '../../../../hooks/useSignInFirst.js';
 import { useUser } from '../../../../stores/sessionStore.js';
 import { changesTo, ownBidOn } from '../useRequest.js';
 
-export function PlaceBid({ request }) {
+export function PlaceBid({ request, bidSheet: sheet }) {
   const { t, i18n } = useTranslation();
   const { language } = i18n;
   const signInFirst = useSignInFirst();
-  const sheet = useSheet();
   const bid = ownBidOn(request, useUser());
   const isChange = bid?.state === 'waiting';
   return (

@@ -1,7 +1,7 @@
 // The second step: the code, which is checked as soon as it is complete.
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { showAddress } from '../../../../../core/account/address.js';
 import {
@@ -12,10 +12,12 @@ import {
 } from '../../../../../core/account/signInCode.js';
 import { Button } from '../../../../components/Button.js';
 import { FieldFrame } from '../../../../components/Field.js';
+import { Text } from '../../../../components/Text.js';
 import { useAction } from '../../../../hooks/useAction.js';
 import { accountApi } from '../../../../services/api/accountApi.js';
 import { describeError } from '../../../../services/describeError.js';
 import { showToast } from '../../../../stores/toastStore.js';
+import { TOUCH_SIZE } from '../../../../theme/index.js';
 import { CodeBoxes } from './CodeBoxes.js';
 import { StepCard } from './StepCard.js';
 
@@ -30,8 +32,15 @@ function ResendButton(button) {
     return () => clearInterval(timer);
   }, []);
   const seconds = RESEND_AFTER_SECONDS - Math.round((now - sentAt) / 1000);
-  const label = seconds > 0 ? t('account.resendIn', { seconds }) : t('account.resend');
-  return <Button compact variant="plain" label={label} disabled={seconds > 0} {...button} />;
+  if (seconds <= 0)
+    return <Button compact variant="plain" label={t('account.resend')} {...button} />;
+  return (
+    <View style={styles.countdown}>
+      <Text variant="subtitle" tone="muted" align="center">
+        {t('account.resendIn', { seconds })}
+      </Text>
+    </View>
+  );
 }
 
 export function CodeStep({ sent, onResend, onChangeAddress, onVerified }) {
@@ -97,3 +106,7 @@ export function CodeStep({ sent, onResend, onChangeAddress, onVerified }) {
     </StepCard>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { minHeight: TOUCH_SIZE, justifyContent: 'center' },
+});
