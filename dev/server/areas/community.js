@@ -1,4 +1,5 @@
 // A small, lively sample community, made through the real services.
+import { saveFeedback } from '../../../backend/services/accounts/feedback.js';
 import { applyAsArtist } from '../../../backend/services/community/artists.js';
 import { addComment } from '../../../backend/services/community/comments.js';
 import { setLike } from '../../../backend/services/community/likes.js';
@@ -74,6 +75,10 @@ async function giveOperatorWork(ctx, { ann, yuki, sofia }, workId) {
   const spam = { kind: 'comment', targetId, reason: 'spam' };
   await fileReport(ctx, ann, { ...spam, note: 'Nothing to do with beads.' });
   await fileReport(ctx, sofia, spam);
+  await saveFeedback(earlier(ctx, 20), sofia, {
+    text: 'Check stock saved me a trip to the shop. Could you add round pegboards?',
+    appVersion: '1.0.0',
+  });
   await applyAsArtist(earlier(ctx, 6), yuki, {
     statement:
       'I have drawn my own sweets and seasons for three years, and teach a Saturday class in Kyoto.',
