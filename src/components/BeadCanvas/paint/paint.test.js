@@ -84,7 +84,14 @@ test('the far corner of the largest pattern shows its own bead', () => {
   pattern.cells[79_999] = 291;
   const colorAt = paint(pattern, { scale: 1 });
   expect(colorAt(199, 399)).toBe(hexToRgb(colors[290].hex));
-  expect(colorAt(198, 399)).toBe(colorAt(0, 0));
+  expect(colorAt(198, 399)).not.toBe(colorAt(199, 399));
+});
+
+test('from afar empty pegs have a texture, which no bead has', () => {
+  const colorAt = paint(patternOf(8, 1, [0, 0, 0, 0, WHITE, WHITE, WHITE, WHITE]), { scale: 2 });
+  const shades = (left) => new Set([0, 0.5, 1, 1.5, 2].map((x) => colorAt(left + x, 0))).size;
+  expect(shades(0)).toBeGreaterThan(1);
+  expect(shades(4)).toBe(1);
 });
 
 test('the chart prints a code that reads on white and on black, once there is room', () => {

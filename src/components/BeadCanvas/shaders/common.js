@@ -61,13 +61,16 @@ float4 over(float4 below, float3 color, float cover) {
   return mix(below, float4(color, 1), cover);
 }
 
-float4 emptyPeg(float radius) {
-  return float4(pegColor, 1) * mix(0.3, within(radius - 0.1), detail);
+// A dot, or hatching where dots are too small: a flat tint could be taken for pale beads.
+float4 emptyPeg(float2 p) {
+  float hatch = abs(fract((p.x + p.y) * pegPoints / 6) - 0.5);
+  float peg = within(length(fract(p) - 0.5) - max(0.1, 0.85 / pegPoints));
+  return float4(pegColor, 1) * mix(0.15 + 0.35 * smoothstep(0.25, 0.45, hatch), peg, detail);
 }
 
 // Shaded, for views in which a white bead has no ring to tell it from the board.
-float4 shadedPeg(float radius) {
-  return float4(pegColor, 1) * max(0.24, emptyPeg(radius + 0.03).a);
+float4 shadedPeg(float2 p) {
+  return float4(pegColor, 1) * max(0.24, emptyPeg(p).a);
 }
 
 // A shape with its outline, from the distance to its edge.

@@ -5,7 +5,7 @@ half4 main(float2 p) {
   float index = indexAt(p);
   float2 fromMiddle = fract(p) - 0.5;
   float radius = length(fromMiddle);
-  if (index == 0) return half4(emptyPeg(radius));
+  if (index == 0) return half4(emptyPeg(p));
 
   float3 color = colorOf(index);
   float closeUp = smoothstep(14, 28, pegPoints);
@@ -23,7 +23,7 @@ half4 main(float2 p) {
   float index = indexAt(p);
   float2 fromMiddle = fract(p) - 0.5;
   float radius = length(fromMiddle);
-  if (index == 0) return half4(shadedPeg(radius));
+  if (index == 0) return half4(shadedPeg(p));
 
   float2 side = step(0, fromMiddle) * 2 - 1;
   float2 neighbors = float2(indexAt(p + float2(side.x, 0)), indexAt(p + float2(0, side.y)));
@@ -32,7 +32,7 @@ half4 main(float2 p) {
   float seam = 1 - within(length(max(abs(fromMiddle) - 0.25, 0)) - 0.26);
   float3 color = colorOf(index);
   float dent = max(within(radius - 0.075) * 0.13, seam * 0.07) * detail;
-  return half4(outlined(shadedPeg(radius), color * (1 - dent), edge));
+  return half4(outlined(shadedPeg(p), color * (1 - dent), edge));
 }`;
 
 const chart = `
@@ -40,7 +40,7 @@ half4 main(float2 p) {
   float index = indexAt(p);
   float2 fromMiddle = abs(fract(p) - 0.5);
   float3 color = index == 0 ? boardColor : colorOf(index);
-  float4 cell = index == 0 ? shadedPeg(length(fromMiddle)) : float4(color, 1);
+  float4 cell = index == 0 ? shadedPeg(p) : float4(color, 1);
   float line = 1 - within(max(fromMiddle.x, fromMiddle.y) - 0.5 + 0.4 / pegPoints);
   return half4(over(cell, float3(step(lightness(color), 0.3)), line * 0.2 * detail));
 }`;
@@ -53,7 +53,7 @@ half4 main(float2 p) {
   float2 fromMiddle = fract(p) - 0.5;
   float radius = length(fromMiddle);
   float4 ground = float4(awayFromBoard(), 1) * strengthOf(0);
-  if (index == 0) return half4(over(ground, pegColor, emptyPeg(radius).a));
+  if (index == 0) return half4(over(ground, pegColor, emptyPeg(p).a));
 
   float3 color = colorOf(index);
   float strength = strengthOf(index);
