@@ -7,7 +7,7 @@ import { findLooseBeads } from './looseBeads.js';
 import { ANTICLOCKWISE, CLOCKWISE, flipPattern, turnPattern } from './orient.js';
 import { outlinePattern } from './outline.js';
 import { changePalette, planSubstitutions } from './recolor.js';
-import { resizePattern, shiftPattern, trimPattern } from './reframe.js';
+import { countBeadsCutOff, resizePattern, shiftPattern, trimPattern } from './reframe.js';
 import { copySelection, deleteSelection, flipSelection, turnSelection } from './selection.js';
 
 const SIX = fromSketch('123', '456');
@@ -31,6 +31,11 @@ test.each([
   ['outline at the edge', outlinePattern(fromSketch('1.', '..'), 2), '.2. 212 .2.'],
 ])('%s', (_name, result, expected) => {
   expect(toSketch(result)).toEqual(expected.split(' '));
+});
+
+test('a resize knows how many beads it would cut off', () => {
+  const size = { width: 2, height: 3, anchor: { x: 0, y: 0 } };
+  expect(countBeadsCutOff(fromSketch('123', '45.'), size)).toBe(1);
 });
 
 test('no operation makes a pattern wider than 200', () => {

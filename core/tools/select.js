@@ -1,12 +1,11 @@
 // Drags out a selection, or moves the beads of the one that the finger landed in.
+import { clamp } from '../clamp.js';
 import { clipToBoard } from '../pattern/reframe.js';
 import { cellsWithSelection, liftSelection } from '../pattern/selection.js';
 import { boxBetween } from './shapes.js';
 
 const isInside = ({ x, y }, box) =>
   x >= box.x && x < box.x + box.width && y >= box.y && y < box.y + box.height;
-
-const clamp = (value, min, max) => Math.min(max, Math.max(min, value));
 
 function beginMoving(draft, selection, origin) {
   const lifted = liftSelection(draft.pattern, selection);

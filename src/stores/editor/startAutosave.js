@@ -46,6 +46,7 @@ export function startAutosave(session, record, historyRecords) {
     const patternBefore = savedPattern;
     // The beads matter more than their history, so they are saved even where it cannot be.
     const isPrepared = await succeeds(historyRecords.prepare(pattern, history));
+    // The stored pattern changed meanwhile, so what was just prepared is stale.
     if (savedPattern !== patternBefore) return write();
     const isStored = await savePattern(pattern);
     if (isPrepared && isStored && (await succeeds(historyRecords.settle()))) savedHistory = history;

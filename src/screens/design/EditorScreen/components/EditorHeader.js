@@ -13,15 +13,17 @@ import { useNextSteps, useSaveAndOpen } from '../useNextSteps.js';
 import { RepeatButton } from './RepeatButton.js';
 
 const ROOM_FOR_TITLE = 96;
-const ROOM_FOR_SIZE = 110;
+const LETTER_WIDTH = 6.7;
 // Back, undo, redo and the two menus, with the bar's margins.
 const ALWAYS_TAKEN = 5 * TOUCH_SIZE + 14;
 const FULL_BLEED = { borderRadius: 0 };
 
-function SizeAndSaveState({ showsSize }) {
+function SizeAndSaveState({ room }) {
   const { t } = useTranslation();
   const size = useEditorState(({ pattern }) => `${pattern.width}×${pattern.height}`);
   const saveState = t(`editor.saveStates.${useEditorState((state) => state.saveState)}`);
+  // Judged by one state only, so that the size does not come and go with each save.
+  const showsSize = `${size} · ${t('editor.saveStates.saving')}`.length * LETTER_WIDTH <= room;
   return showsSize ? `${size} · ${saveState}` : saveState;
 }
 
@@ -61,7 +63,7 @@ export function EditorHeader({ title, children }) {
   const saveAndOpen = useSaveAndOpen();
   const spare = useWindowDimensions().width - ALWAYS_TAKEN;
   const showsExport = spare - TOUCH_SIZE >= ROOM_FOR_TITLE;
-  const showsSize = spare - (showsExport ? TOUCH_SIZE : 0) >= ROOM_FOR_SIZE;
+  const room = spare - (showsExport ? TOUCH_SIZE : 0);
   const actions = (
     <>
       <TravelButton
@@ -89,11 +91,7 @@ export function EditorHeader({ title, children }) {
   );
   return (
     <>
-      <Header
-        title={title}
-        subtitle={<SizeAndSaveState showsSize={showsSize} />}
-        actions={actions}
-      />
+      <Header title={title} subtitle={<SizeAndSaveState room={room} />} actions={actions} />
       <SaveFailure />
     </>
   );
