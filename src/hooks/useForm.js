@@ -7,6 +7,7 @@ import { useAction } from './useAction.js';
 export function useForm(initialValues, readers = {}) {
   const [values, setValues] = useState(initialValues);
   const [errors, setErrors] = useState({});
+  const [inputs] = useState(() => new Map());
   const [run, busy] = useAction((work) => work());
 
   const setError = (name, error) =>
@@ -25,6 +26,8 @@ export function useForm(initialValues, readers = {}) {
         clean[name] = read(values[name], values);
       } catch (error) {
         setError(name, error);
+        // Focus scrolls to the first fault, which may lie below the fold.
+        if (isValid) inputs.get(name)?.focus();
         isValid = false;
       }
     }
@@ -42,6 +45,7 @@ export function useForm(initialValues, readers = {}) {
     ),
     /** The props of a Field. */
     field: (name) => ({
+      ref: (input) => void inputs.set(name, input),
       value: values[name],
       error: errors[name],
       onChangeText: (text) => set(name, text),
