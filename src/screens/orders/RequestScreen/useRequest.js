@@ -8,6 +8,8 @@ import { commissionsApi } from '../../../services/api/commissionsApi.js';
 import { queryClient } from '../../../services/api/queryClient.js';
 import { feelSuccess } from '../../../services/haptics.js';
 
+const POLL_MS = 5000;
+
 const keyOf = (id) => ({ queryKey: ['commissions', 'request', id] });
 
 export const useRequest = (id) =>
@@ -15,7 +17,7 @@ export const useRequest = (id) =>
     ...keyOf(id),
     queryFn: () => commissionsApi.read(id),
     enabled: useIsFocused(),
-    refetchInterval: 5000,
+    refetchInterval: ({ state }) => Boolean(state.data) && state.error?.status !== 404 && POLL_MS,
   });
 
 export async function showRequest(request) {

@@ -40,9 +40,9 @@ export function RequestCard({ request, showStatus, children }) {
           <Text variant="strong" numberOfLines={2}>
             {titleOf(request)}
           </Text>
-          <Row wrap gap={0} style={styles.facts}>
+          <Row wrap gap={0}>
             {facts.map((fact) => (
-              <Text key={fact} variant="note" tone="muted">
+              <Text key={fact} variant="note" tone="muted" style={styles.fact}>
                 {fact}
               </Text>
             ))}
@@ -91,7 +91,7 @@ const useStyles = makeStyles((theme) => ({
     backgroundColor: theme.chip,
   },
   words: { gap: space.xs },
-  facts: { columnGap: space.md },
+  fact: { marginRight: space.md },
   name: { flex: 1 },
   price: { flexGrow: 1 },
 }));
