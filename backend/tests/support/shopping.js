@@ -64,5 +64,10 @@ export async function expectBalancedLedger({ context, standIns }) {
   const balances = await readBalances(context);
   expect(balances).toEqual({ alipayFen, ...claims });
   expect(Object.values(claims).reduce((sum, fen) => sum + fen)).toBe(alipayFen);
+  const sums = (table) =>
+    context.db.many(
+      `SELECT debit, credit, sum(amount_fen) FROM ${table} GROUP BY 1, 2 ORDER BY 1, 2`,
+    );
+  expect(await sums('ledger_totals')).toEqual(await sums('ledger_entries'));
   return balances;
 }
