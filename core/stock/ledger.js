@@ -13,6 +13,26 @@ export const inLogOrder = (entries) =>
 /** Follows the clock, yet never sorts an entry before one that its device had already seen. */
 export const nextSeq = (lastSeq, now) => Math.max(now, lastSeq + 1);
 
+/**
+ * A log, in its order of arrival, with the entries that pass `isFresh` moved from this device's
+ * clock, which is `error` ahead, to the server's. Each still follows all that came before it.
+ */
+export function setToServerTime(log, isFresh, { now, error }) {
+  let lastSeq = 0;
+  return log.map((entry, place) => {
+    if (!isFresh(entry, place)) {
+      lastSeq = Math.max(lastSeq, entry.seq);
+      return entry;
+    }
+    const at = Math.max(0, Math.min(entry.at, now) - error);
+    // After a clock was set back an entry's time is unknown, and a restore tells only of the past.
+    // Both go as early as they can, where they override nothing that this device had not seen.
+    const isDated = entry.at <= now && entry.reason !== 'restore';
+    lastSeq = nextSeq(lastSeq, isDated ? at : 0);
+    return { ...entry, at, seq: lastSeq };
+  });
+}
+
 export const canUndo = (step) => !step.undone && UNDOABLE_REASONS.includes(step.entry.reason);
 
 function applyLine(counts, { bead, delta, count }) {

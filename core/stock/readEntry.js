@@ -8,7 +8,7 @@ import { isTime } from './fields.js';
 import { isCount } from './quantities.js';
 
 const MAX_NOTE_LENGTH = 100;
-const MAX_LINES = 400;
+export const MAX_LINES = 400;
 
 /** A manual adjustment always says why. */
 export function readNote(typed) {
@@ -39,6 +39,9 @@ function readDetails({ reason, note, patternId, patternTitle, undoes }, lines) {
     case 'adjust':
       demand(typeof note === 'string');
       return { note: readNote(note) };
+    case 'restore':
+      demand(lines.every((line) => line.delta === undefined));
+      return {};
     case 'deduct':
       demand(lines.every((line) => line.delta < 0));
       demand(isUuid(patternId) && typeof patternTitle === 'string');

@@ -7,6 +7,8 @@ import { MAX_COUNT } from '../../../core/stock/quantities.js';
 import { readEntry } from '../../../core/stock/readEntry.js';
 import { createQueue } from '../createQueue.js';
 import { confirmSent, countUnsent, readUnsent, receive } from './exchange.js';
+import { DamagedLog } from './logPages.js';
+import { mendLog } from './mendLog.js';
 import { openShelf, withEdits } from './shelf.js';
 
 // Sync may bring an inventory's entries before its name.
@@ -20,7 +22,18 @@ export async function openStockroom({
   onChange = () => {},
 }) {
   const shelf = await openShelf({ owner, storage }, onChange);
-  const inTurn = createQueue();
+  const queue = createQueue();
+
+  async function despiteDamage(job) {
+    try {
+      return await job();
+    } catch (error) {
+      if (!(error instanceof DamagedLog)) throw error;
+      await mendLog(shelf, shelf.get(error.inventoryId), { at: now(), newId });
+      return despiteDamage(job);
+    }
+  }
+  const inTurn = (job) => queue(() => despiteDamage(job));
 
   const list = () =>
     shelf
@@ -58,7 +71,7 @@ export async function openStockroom({
       return entry.id;
     });
 
-  const readLog = (id) => shelf.readLog(shelf.get(id));
+  const readLog = (id) => inTurn(() => shelf.readLog(shelf.get(id)));
 
   return {
     list,
@@ -94,7 +107,7 @@ export async function openStockroom({
     },
 
     countUnsent: () => countUnsent(shelf),
-    readUnsent: (options) => inTurn(() => readUnsent(shelf, options)),
+    readUnsent: (options) => inTurn(() => readUnsent(shelf, now(), options)),
     confirmSent: (receipt) => inTurn(() => confirmSent(shelf, receipt)),
     receive: (changes) => inTurn(() => receive(shelf, changes)),
 
@@ -102,7 +115,7 @@ export async function openStockroom({
     handOver: (keep) =>
       inTurn(async () => {
         for (const inventory of list()) {
-          await keep(inventory, await readLog(inventory.id));
+          await keep(inventory, await shelf.readLog(inventory));
           await shelf.remove(inventory);
         }
       }),

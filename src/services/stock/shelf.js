@@ -11,8 +11,9 @@ const blank = (id) => ({
   log: EMPTY_LOG,
   lastSeq: 0,
   lastChangedAt: 0,
-  // When each unsent field changed, how many entries are unsent, and where in the log they start.
-  unsent: { fields: {}, entries: 0, start: 0 },
+  // When each unsent field changed, how many entries are unsent, where in the log they start, and
+  // where those start that have never been offered to the server.
+  unsent: { fields: {}, entries: 0, start: 0, fresh: 0 },
 });
 
 /** The inventory with fields that the user changed at `time`. */
@@ -35,7 +36,11 @@ function tombstoneOf({ id, unsent }) {
 }
 
 const isValid = ({ id, fields, counts, log, unsent }) =>
-  Boolean(id && fields && counts && log.pageSizes && log.recent && unsent.fields);
+  Boolean(id && fields && counts && log.pages && log.recent && unsent.fields);
+
+const lastSeqOf = (entries, start) => entries.reduce((last, { seq }) => Math.max(last, seq), start);
+
+export const isOwn = (entry) => !entry.received;
 
 export async function openShelf({ owner, storage }, onChange) {
   const inventories = openRecords({ kind: 'inventory', owner, storage, isValid });
@@ -59,35 +64,54 @@ export async function openShelf({ owner, storage }, onChange) {
     all: () => [...byId.values()],
     get: (id) => byId.get(id) ?? blank(id),
     readLog: logPages.read,
+    salvageLog: logPages.salvage,
 
     /** The inventory with those of `entries` that it lacks. All but `received` ones are unsent. */
     async withEntries(inventory, entries) {
       const distinct = [...new Map(entries.map((entry) => [entry.id, entry])).values()];
       const { added, counts } = await settle(inventory, distinct);
       const { unsent } = inventory;
-      const own = added.filter((entry) => !entry.received);
+      const own = added.filter(isOwn);
       return {
         ...inventory,
         counts,
         log: await logPages.append(inventory, added),
-        lastSeq: added.reduce((last, entry) => Math.max(last, entry.seq), inventory.lastSeq),
+        lastSeq: lastSeqOf(added, inventory.lastSeq),
         unsent: { ...unsent, entries: unsent.entries + own.length },
+      };
+    },
+
+    /** The inventory with each entry of its `log` as it is in `edited`, where null drops it. */
+    async withLog(inventory, log, edited) {
+      const entries = edited.filter(Boolean);
+      const moved = (place) => edited.slice(0, place).filter(Boolean).length;
+      const firstEdit = edited.findIndex((entry, place) => !entry || entry !== log[place]);
+      if (firstEdit < 0) return inventory;
+      const { fields, start, fresh } = inventory.unsent;
+      const own = entries.slice(moved(start)).filter(isOwn);
+      return {
+        ...inventory,
+        counts: replay(entries).counts,
+        log: await logPages.rewrite(inventory, entries, firstEdit),
+        lastSeq: lastSeqOf(entries, 0),
+        unsent: { fields, entries: own.length, start: moved(start), fresh: moved(fresh) },
       };
     },
 
     async save(inventory) {
       const kept = inventory.fields.deleted ? tombstoneOf(inventory) : inventory;
+      const lastPage = byId.get(kept.id)?.log.pages.at(-1);
       await inventories.write(kept.id, kept);
       byId.set(kept.id, kept);
       onChange();
-      if (kept !== inventory) await logPages.erase(inventory);
+      if (lastPage && !kept.log.pages.includes(lastPage)) await logPages.sweep(kept.id, kept.log);
     },
 
     async remove(inventory) {
       await inventories.remove([inventory.id]);
       byId.delete(inventory.id);
       onChange();
-      await logPages.erase(inventory);
+      await logPages.sweep(inventory.id, EMPTY_LOG);
     },
   };
 }

@@ -4,6 +4,7 @@ import { history, replay } from '../../../core/stock/ledger.js';
 import { MAX_COUNT } from '../../../core/stock/quantities.js';
 import { addLargeInventory } from '../../../dev/samples/inventories.js';
 import { memoryStorage } from '../../../test/support/memoryDevice.js';
+import { setAsideRecords } from '../storage/setAside.js';
 import { openStockroom } from './createStockroom.js';
 
 const X = 'MARD|2.6|H2';
@@ -91,6 +92,30 @@ test('a long log is kept in small values, explains the counts, and goes with its
   await stockroom.remove(id);
   expect(storage.values.size).toBe(1);
 });
+
+test.each(['{"version":1,"da', '{"version":1,"data":[{"id":"a"}]}'])(
+  'a log page that reads %s is kept aside and reported, and the counts stay and are explained',
+  async (text) => {
+    const storage = memoryStorage();
+    const id = await addLargeInventory(await open(storage), { rows: 1000, entries: 1500 });
+    const stockroom = await open(storage);
+    const [before] = countsOf(stockroom);
+    setAsideRecords.setState({ count: 0 });
+    for (const page of [0, 1]) storage.values.set(`ann/stock-log/${id}/${page}`, text);
+
+    expect(await stockroom.findDeduction(fox.id)).toBeUndefined();
+    await stockroom.deduct(id, [{ bead: X, delta: -30 }], fox);
+
+    const restarted = await open(storage);
+    const after = { ...before, [X]: before[X] - 30 };
+    expect([...countsOf(restarted), replay(await restarted.readLog(id)).counts]).toEqual([
+      after,
+      after,
+    ]);
+    expect([...storage.values.values()].filter((value) => value === text)).toHaveLength(2);
+    expect(setAsideRecords.getState().count).toBe(2);
+  },
+);
 
 test('changes stay unsent until confirmed, and a field edited meanwhile stays unsent', async () => {
   const { storage, stockroom, id } = await withHundred();

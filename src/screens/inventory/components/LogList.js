@@ -15,6 +15,7 @@ const ICONS = {
   add: 'add-circle-outline',
   adjust: 'create-outline',
   deduct: 'remove-circle-outline',
+  restore: 'bandage-outline',
   undo: 'arrow-undo-outline',
 };
 
