@@ -49,10 +49,10 @@ test("one user's key never answers for another", async () => {
   }
 });
 
-test('text with a NUL or half an emoji is stored', async () => {
+test('text with a NUL or half an emoji is stored without them', async () => {
   const ann = await server.makeUser();
   const { body } = await ann.patch('/account', { bio: 'a\0b\ud83d' }).set('Idempotency-Key', 'odd');
-  expect(body.bio).toBe('ab\ufffd');
+  expect(body.bio).toBe('ab');
 });
 
 test('a transaction that loses its connection keeps nothing, and the server goes on', async () => {
