@@ -16,7 +16,7 @@ import {
 import { launchOptions, PHONE } from './support/browser.js';
 import { findBoard } from './support/canvas.js';
 import { asFile, redDiscOnShadedWhite } from './support/pictures.js';
-import { expect, test } from './support/twoDevices.js';
+import { expect, test } from './support/twoPhones.js';
 
 const PRINTED_CODE = /^[2-9A-HJ-NP-Z]{4}-[2-9A-HJ-NP-Z]{4}$/;
 const fox = smallPattern('Fox', [0, 13, 26, 99]);
@@ -48,7 +48,7 @@ async function withCamera(flags, baseURL, work) {
 
 test('check 6: a code gives another user an identical copy, until it is revoked', async ({
   page,
-  tablet,
+  otherPage,
 }) => {
   const ann = await makeUser({ displayName: 'Ann' });
   await pushPattern(ann, fox);
@@ -59,19 +59,19 @@ test('check 6: a code gives another user an identical copy, until it is revoked'
   await openShareCode(page);
   const code = await shownText(page, PRINTED_CODE).textContent();
 
-  await signIn(tablet, await makeUser());
-  await enterCode(tablet, ` ${code.toLowerCase().replace('-', ' - ')}`);
-  await expect(shownText(tablet, 'Shared by Ann')).toBeVisible();
-  await tap(tablet, 'Save a copy');
-  await expect.poll((await findBoard(tablet, fox)).beads).toEqual(original);
+  await signIn(otherPage, await makeUser());
+  await enterCode(otherPage, ` ${code.toLowerCase().replace('-', ' - ')}`);
+  await expect(shownText(otherPage, 'Shared by Ann')).toBeVisible();
+  await tap(otherPage, 'Save a copy');
+  await expect.poll((await findBoard(otherPage, fox)).beads).toEqual(original);
 
   await tap(page, 'Revoke this code');
   await tap(page, 'Revoke');
   await expect(shownText(page, 'Code revoked')).toBeVisible();
-  await tap(tablet, 'Back');
-  await expect(patternCard(tablet, 'Fox')).toBeVisible();
-  await enterCode(tablet, code);
-  await expect(shownText(tablet, 'Code no longer valid')).toBeVisible();
+  await tap(otherPage, 'Back');
+  await expect(patternCard(otherPage, 'Fox')).toBeVisible();
+  await enterCode(otherPage, code);
+  await expect(shownText(otherPage, 'Code no longer valid')).toBeVisible();
 });
 
 test('share: signing in on the way gives the code, and the pattern is still open', async ({

@@ -11,7 +11,7 @@ import {
   tap,
 } from './support/app.js';
 import { findBoard } from './support/canvas.js';
-import { expect, test } from './support/twoDevices.js';
+import { expect, test } from './support/twoPhones.js';
 
 const fox = smallPattern('Fox', [0]);
 
@@ -38,7 +38,7 @@ async function signInAs(page, user) {
 
 test('check 7: an offline edit goes from local to synced, and matches on a second device', async ({
   page,
-  tablet,
+  otherPage,
 }) => {
   const ann = await makeUser();
   await pushPattern(ann, fox);
@@ -56,8 +56,8 @@ test('check 7: an offline edit goes from local to synced, and matches on a secon
   await page.context().setOffline(false);
   await expect(badge(page, 'Fox', 'Synced')).toBeVisible();
 
-  await signIn(tablet, ann);
-  await expect.poll((await openFox(tablet)).read).toEqual(drawn);
+  await signIn(otherPage, ann);
+  await expect.poll((await openFox(otherPage)).read).toEqual(drawn);
 });
 
 test('sync: an open pattern follows another device, and a concurrent edit can keep both', async ({

@@ -3,16 +3,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as uuid } from 'uuid';
-import { MAX_TITLE_LENGTH } from '../../../../core/pattern/limits.js';
 import { fromSnapshot } from '../../../../core/share/snapshot.js';
 import { differences } from '../../../../core/sync/differences.js';
-import { countCharacters } from '../../../../core/text/countCharacters.js';
 import { feelSuccess } from '../../../services/haptics.js';
 import { confirm } from '../../../stores/dialogStore.js';
 import { currentOwner } from '../../../stores/ownerStore.js';
 import { hasConflict, patternShelfOf, usePatterns } from '../../../stores/patternStore.js';
 import { syncNow } from '../../../stores/syncStore.js';
 import { showToast } from '../../../stores/toastStore.js';
+import { copyTitle } from '../copyTitle.js';
 
 const opened = (pattern) => ({ ...fromSnapshot(pattern), updatedAt: pattern.updatedAt });
 
@@ -52,8 +51,7 @@ export function useConflict(id) {
   };
 
   function keepBoth() {
-    const marked = t('patterns.copyOf', { title: record.title });
-    const title = countCharacters(marked) > MAX_TITLE_LENGTH ? record.title : marked;
+    const title = copyTitle(record.title);
     return settle(
       (shelf) => shelf.keepBoth(id, { id: uuid(), title }),
       t('sync.keptBoth', { title }),
