@@ -10,5 +10,5 @@ export async function push(ctx, ownerId, { deviceId, sentAt, since, ...changes }
   await pushStock(ctx, sender, stamps, changes);
   const last = await stamps.save();
   // A device that was up to date still is, and need not pull its own changes back.
-  return { patterns, until: since === stamps.before ? last : since };
+  return { patterns, until: since === stamps.before ? last : since, receivedAt: sender.receivedAt };
 }

@@ -1,5 +1,6 @@
 // A device's line to the server: it remembers how far this device has pulled.
 import { v4 as uuid } from 'uuid';
+import { clamp } from '../../../core/clamp.js';
 import { openRecords } from '../storage/records.js';
 
 const KEY = 'progress';
@@ -18,11 +19,20 @@ export async function openLine({ owner, storage, server, now }) {
   if (progress?.damaged !== damaged)
     await note({ deviceId: progress?.deviceId ?? uuid(), since: 0, damaged });
 
+  const send = (changes, sentAt) =>
+    server.push({ ...changes, deviceId: progress.deviceId, since: progress.since, sentAt });
+
   return {
+    /** How many milliseconds this device's clock is surely ahead of the server's. */
+    async readClockError() {
+      const sentAt = now();
+      const { receivedAt } = await send({}, sentAt);
+      return clamp(receivedAt, sentAt, now()) - receivedAt;
+    },
+
     /** `take(answer)` stores the outcome, and resolves to false if it has left some for later. */
     async push(changes, take) {
-      const { deviceId, since } = progress;
-      const answer = await server.push({ ...changes, deviceId, since, sentAt: now() });
+      const answer = await send(changes, now());
       if ((await take(answer)) !== false) await note({ since: answer.until });
     },
 

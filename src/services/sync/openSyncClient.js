@@ -27,7 +27,9 @@ export async function openSyncClient({
   const pictures = createPictureExchange({ shelf, files, server });
 
   async function pushStock() {
-    const nextBatch = () => stockroom.readUnsent({ maxLines: STOCK_LINES_A_PUSH });
+    if (!stockroom.countUnsent()) return;
+    const clockError = await line.readClockError();
+    const nextBatch = () => stockroom.readUnsent({ maxLines: STOCK_LINES_A_PUSH, clockError });
     for (let batch = await nextBatch(); batch; batch = await nextBatch()) {
       const { receipt, ...changes } = batch;
       await line.push(changes, () => stockroom.confirmSent(receipt));
