@@ -6,7 +6,13 @@ export const CLEAR = -1;
 
 // A peg is read at 5 × 5 points, so it costs the same whatever the picture's size.
 const SIDE = 5;
-const FULL_COVER = SIDE * SIDE * 255;
+// These are read first: one in each row and column, and together they span 13 of the 25.
+const PROBES = [12, 3, 5, 19, 21];
+const POINTS = [...new Set([...PROBES, ...Array(SIDE * SIDE).keys()])].map((point) => ({
+  x: ((point % SIDE) + 0.5) / SIDE,
+  y: (Math.floor(point / SIDE) + 0.5) / SIDE,
+}));
+const OPAQUE = 255;
 // Two points show the same color when their channels differ by no more than this in all.
 const SAME_COLOR = 48;
 
@@ -63,27 +69,36 @@ export function createColorReader(underlay, { data, width, height }) {
   const columnsPerY = Math.sin(radians) * across;
   const rowsPerX = -Math.sin(radians) * down;
   const rowsPerY = Math.cos(radians) * down;
-  const offsets = new Int32Array(SIDE * SIDE);
+  const columns = POINTS.map(({ x, y }) => width / 2 + x * columnsPerX + y * columnsPerY);
+  const rows = POINTS.map(({ x, y }) => height / 2 + x * rowsPerX + y * rowsPerY);
+  const offsets = new Int32Array(POINTS.length);
+  let count, cover;
+
+  function gather(x, y, from, to) {
+    const pegColumn = x * columnsPerX + y * columnsPerY;
+    const pegRow = x * rowsPerX + y * rowsPerY;
+    for (let point = from; point < to; point++) {
+      const column = pegColumn + columns[point];
+      const row = pegRow + rows[point];
+      if (column < 0 || column >= width || row < 0 || row >= height) continue;
+      const at = ((row | 0) * width + (column | 0)) * 4;
+      if (data[at + 3] === 0) continue;
+      cover += data[at + 3];
+      offsets[count++] = at;
+    }
+  }
 
   return (pegX, pegY) => {
-    const left = pegX + 0.5 / SIDE - underlay.centerX;
-    const top = pegY + 0.5 / SIDE - underlay.centerY;
-    let count = 0;
-    let cover = 0;
-    for (let j = 0; j < SIDE; j++) {
-      const y = top + j / SIDE;
-      for (let i = 0; i < SIDE; i++) {
-        const x = left + i / SIDE;
-        const column = width / 2 + x * columnsPerX + y * columnsPerY;
-        const row = height / 2 + x * rowsPerX + y * rowsPerY;
-        if (column < 0 || column >= width || row < 0 || row >= height) continue;
-        const at = ((row | 0) * width + (column | 0)) * 4;
-        if (data[at + 3] === 0) continue;
-        cover += data[at + 3];
-        offsets[count++] = at;
-      }
+    const x = pegX - underlay.centerX;
+    const y = pegY - underlay.centerY;
+    count = cover = 0;
+    gather(x, y, 0, PROBES.length);
+    if (cover === PROBES.length * OPAQUE) {
+      const probed = meanNear(data, offsets, count, offsets[0], SAME_COLOR);
+      if (probed.weight === cover) return probed.rgb;
     }
-    if (cover < FULL_COVER / 2) return CLEAR;
+    gather(x, y, PROBES.length, POINTS.length);
+    if (cover < (POINTS.length * OPAQUE) / 2) return CLEAR;
     const leader = leadingPoint(data, offsets, count);
     const leading = meanNear(data, offsets, count, leader, SAME_COLOR);
     if (leading.weight > cover / 2) return leading.rgb;

@@ -167,6 +167,16 @@ describe('reading', () => {
     expect(read(paint(10, 10, (x) => (x < 4 ? RED : WHITE)))).toBe(WHITE);
   });
 
+  test('a straight edge at any angle gives the color of its larger side', () => {
+    const slope = fc.integer({ min: -9, max: 9 });
+    fc.assert(
+      fc.property(slope, slope, fc.nat(20), (across, down, reach) => {
+        const colorAt = (x, y) => (across * (x - 2) + down * (y - 2) <= reach ? RED : WHITE);
+        expect(read(paint(5, 5, colorAt))).toBe(RED);
+      }),
+    );
+  });
+
   test('a peg with no leading color is averaged', () => {
     expect(read(paint(5, 5, (x) => 0x010101 * x * 60))).toBe(0x787878);
   });
