@@ -1,4 +1,5 @@
 // The PNG export, laid out in pixels. A sheet is `{ width, height, draw(pen) }`.
+import { cellCode } from '../palettes/cellCode.js';
 import { getPalette } from '../palettes/index.js';
 import { boardGrid } from '../pattern/boards.js';
 import { countColors } from '../pattern/countColors.js';
@@ -11,10 +12,8 @@ import { describeBeads, describeSpan, describeWhole, drawHeading, joinFacts } fr
 
 // The least texture size among phones; a gallery may fail to show anything larger.
 export const MAX_SIDE = 4096;
-// The smallest cell in which a four-character code still reads.
-const MIN_CELL = 24;
 const MAX_CELL = 56;
-const CHART_SIDE = 1600;
+const CHART_SIDE = 1300;
 const OVERVIEW_SIDE = 1000;
 const MIN_CONTENT_WIDTH = 900;
 const MARGIN = 48;
@@ -25,6 +24,10 @@ const GAP = 24;
 const LEGEND_ROW = 42;
 // The sheet is widened rather than let its legend grow past this.
 const MAX_LEGEND_ROWS = 20;
+
+/** The smallest cell in which each of the palette's codes still reads. */
+const leastCellFor = ({ paletteId }) =>
+  getPalette(paletteId).colors.some((color) => cellCode(color).length > 3) ? 24 : 21;
 
 function layOutSheet({ pattern, heading, legend, body }, options) {
   const palette = getPalette(pattern.paletteId);
@@ -68,11 +71,11 @@ function overviewOf(pattern, parts) {
 }
 
 /** Cuts along board seams, into as few and as even parts as fit. */
-function splitByBoard(pattern) {
+function splitByBoard(pattern, cell) {
   const { pegs } = boardGrid(pattern);
   const span = (length, room) => {
     const boards = Math.ceil(length / pegs);
-    const fitting = Math.floor((room - 2 * GUTTER) / MIN_CELL);
+    const fitting = Math.floor((room - 2 * GUTTER) / cell);
     const parts = length <= fitting ? 1 : Math.ceil(boards / Math.floor(fitting / pegs));
     return Math.ceil(boards / parts) * pegs;
   };
@@ -93,7 +96,7 @@ export function pictureSheets(pattern, options) {
     heading: { title, facts: describeWhole(pattern, legend, options) },
   };
   const roomy = Math.floor(CHART_SIDE / Math.max(pattern.width, pattern.height));
-  const cell = Math.max(MIN_CELL, Math.min(MAX_CELL, roomy));
+  const cell = Math.max(leastCellFor(pattern), Math.min(MAX_CELL, roomy));
   const single = layOutSheet(
     { ...whole, body: chartOf(pattern, wholeRegion(pattern), cell) },
     options,
@@ -101,7 +104,7 @@ export function pictureSheets(pattern, options) {
   if (Math.max(single.width, single.height) <= MAX_SIDE) return [single];
 
   let count = 0;
-  const parts = splitByBoard(pattern).map((region) => {
+  const parts = splitByBoard(pattern, cell).map((region) => {
     const own = countColors(cutCells(pattern, region));
     return { ...region, legend: own, number: own.length ? ++count : null };
   });
@@ -111,7 +114,7 @@ export function pictureSheets(pattern, options) {
       part: options.t('export.sheet.part', { number: part.number, total: count }),
       facts: joinFacts([describeSpan(part, options), describeBeads(pattern, part.legend, options)]),
     };
-    return { pattern, heading, legend: part.legend, body: chartOf(pattern, part, MIN_CELL) };
+    return { pattern, heading, legend: part.legend, body: chartOf(pattern, part, cell) };
   };
   return [
     { ...whole, body: overviewOf(pattern, parts) },
