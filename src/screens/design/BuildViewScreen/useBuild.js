@@ -1,5 +1,5 @@
 // Where the crafter is in a build: which board, which color, which row, and what is ticked off.
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { beadsPlaced, nextBoard, nextStep, planBuild } from '../../../../core/build/plan.js';
 import { feelSuccess } from '../../../services/haptics.js';
 import { NOT_STARTED } from '../../../services/storage/buildRecords.js';
@@ -15,9 +15,14 @@ export function useBuild(pattern, progress, save) {
     boards[0];
   const wished = board.steps.find(({ index }) => index === progress.color);
   const step = progress.color === null ? undefined : (wished ?? nextStep(board, ticked));
+  const boardNumber = board.number;
   const color = step?.index ?? null;
 
-  const update = (changes) => save({ ...progress, board: board.number, color, ...changes });
+  const update = (changes) => save({ board: boardNumber, color, ...changes });
+  const light = useCallback(
+    (index) => save({ board: boardNumber, color: index }),
+    [boardNumber, save],
+  );
   const keysOf = (steps) => steps.map(({ key }) => key);
 
   /** Ticks off the lit color, or the whole board when all are lit, and lights what is next. */
@@ -39,7 +44,7 @@ export function useBuild(pattern, progress, save) {
     boardToDo: nextBoard(boards, ticked, board),
     tick,
     untick: () => update({ ticks: progress.ticks.filter((key) => key !== step.key) }),
-    light: (index) => update({ color: index }),
+    light,
     readRow: (row) => update({ row }),
     openBoard: ({ number }) => update({ board: number, color: undefined, row: null }),
     startOver: () => save(NOT_STARTED),

@@ -1,5 +1,5 @@
 // A pattern's build progress, saved at every change.
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import {
   readProgress,
   sweepProgress,
@@ -7,22 +7,30 @@ import {
 } from '../../../services/storage/buildRecords.js';
 import { showError } from '../../../stores/toastStore.js';
 
-/** `progress` is undefined until it has been read. */
+/** `progress` is undefined until it has been read. `save` takes the fields that change. */
 export function useProgress(patternId) {
   const [{ progress, error }, setState] = useState({});
+  const latest = useRef();
 
   useEffect(() => {
     readProgress(patternId).then(
-      (stored) => setState({ progress: stored }),
+      (stored) => {
+        latest.current = stored;
+        setState({ progress: stored });
+      },
       (failure) => setState({ error: failure }),
     );
     sweepProgress().catch(showError);
   }, [patternId]);
 
-  function save(next) {
-    setState({ progress: next });
-    writeProgress(patternId, next).catch(showError);
-  }
+  const save = useCallback(
+    (changes) => {
+      latest.current = { ...latest.current, ...changes };
+      setState({ progress: latest.current });
+      writeProgress(patternId, latest.current).catch(showError);
+    },
+    [patternId],
+  );
 
   return { progress, error, save };
 }

@@ -1,5 +1,5 @@
 // The board's colors with their counts and ticks. A tap lights one, or all.
-import { useEffect, useRef } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { colorAt, colorLabel, getPalette } from '../../../../../core/palettes/index.js';
@@ -10,6 +10,22 @@ import { useStyles } from '../styles.js';
 
 // The lit color is scrolled to, with this many points of those before it still in view.
 const LEAD = 120;
+
+// Memoized, so that a tick redraws two colors and not all of them.
+const ColorStep = memo(function ColorStep({ color, count, isTicked, onLight, ...button }) {
+  const { t } = useTranslation();
+  const name = colorLabel(color);
+  return (
+    <BeadButton
+      color={color}
+      label={isTicked ? t('build.colorPlaced', { color: name }) : name}
+      note={String(count)}
+      mark={isTicked ? 'checkmark-sharp' : null}
+      onPress={() => onLight(color.index)}
+      {...button}
+    />
+  );
+});
 
 export function ColorSteps({ build: { board, step, ticked, light }, asGrid }) {
   const styles = useStyles();
@@ -44,23 +60,17 @@ export function ColorSteps({ build: { board, step, ticked, light }, asGrid }) {
           {t('common.all')}
         </Text>
       </View>
-      {board.steps.map((each) => {
-        const color = colorAt(palette, each.index);
-        const isTicked = ticked.has(each.key);
-        const name = colorLabel(color);
-        return (
-          <BeadButton
-            key={each.index}
-            ref={each === step ? litButton : null}
-            color={color}
-            label={isTicked ? t('build.colorPlaced', { color: name }) : name}
-            note={String(each.count)}
-            mark={isTicked ? 'checkmark-sharp' : null}
-            selected={each === step}
-            onPress={() => light(each.index)}
-          />
-        );
-      })}
+      {board.steps.map((each) => (
+        <ColorStep
+          key={each.index}
+          ref={each === step ? litButton : null}
+          color={colorAt(palette, each.index)}
+          count={each.count}
+          isTicked={ticked.has(each.key)}
+          selected={each === step}
+          onLight={light}
+        />
+      ))}
     </ScrollView>
   );
 }
