@@ -102,6 +102,10 @@ test('check 5: deducting from one inventory leaves the other unchanged', async (
   await openFromEditor(page, pattern, 'checkStock');
   await tap(page, 'Inventory: Box');
   await choose(page, 'Attic');
+  await field(page, 'Waste').clear();
+  await field(page, 'Waste').pressSequentially('150');
+  await field(page, 'Waste').blur();
+  await expect(field(page, 'Waste')).toHaveValue('5');
   await field(page, 'Waste').fill('0');
   await tap(page, 'Deduct');
   await answer(page, 'Deduct');

@@ -13,11 +13,14 @@ export function WasteField() {
   const [draft, setDraft] = useState(null);
 
   function type(text) {
+    const before = draft?.before ?? kept;
     try {
       useStockSettings.setState({ wastePercent: readWastePercent(text, i18n.language) });
-      setDraft({ text });
+      setDraft({ text, before });
     } catch (error) {
-      setDraft({ text, error: text && describeError(error) });
+      // Typing "150" passes through "15", which was never meant.
+      useStockSettings.setState({ wastePercent: before });
+      setDraft({ text, before, error: text && describeError(error) });
     }
   }
 
