@@ -13,13 +13,12 @@ import {
 import { Screen } from '../../components/Screen.js';
 import { EmptyState } from '../../components/States.js';
 import { useIsWide } from '../../hooks/useIsWide.js';
-import { queryClient } from '../../services/api/queryClient.js';
 import { GUTTER } from '../../theme/index.js';
 import { CartButton } from './components/CartButton.js';
 import { CategoryPicker } from './components/CategoryPicker.js';
 import { ProductCard } from './components/ProductCard.js';
 import { UnpaidBanner } from './components/UnpaidBanner.js';
-import { productQuery, productsQuery } from './shopQueries.js';
+import { productsQuery } from './shopQueries.js';
 import { useProductSearch } from './useProductSearch.js';
 
 export function ShopScreen({ navigation }) {
@@ -27,12 +26,6 @@ export function ShopScreen({ navigation }) {
   const isWide = useIsWide();
   const [category, setCategory] = useState(null);
   const { query, field, noMatches } = useProductSearch(productsQuery, { category });
-
-  function open(product) {
-    // The page then opens at once, and offline too.
-    queryClient.setQueryData(productQuery(product.id).queryKey, product);
-    navigation.navigate('Product', { productId: product.id });
-  }
 
   const empty = noMatches ?? {
     icon: 'storefront-outline',
@@ -73,7 +66,7 @@ export function ShopScreen({ navigation }) {
       <MasonryGrid
         data={query.items}
         header={header}
-        renderItem={({ item }) => <ProductCard product={item} onOpen={() => open(item)} />}
+        renderItem={({ item }) => <ProductCard product={item} />}
         onEndReached={query.loadMore}
         refreshControl={<PullToRefresh query={query} />}
         ListEmptyComponent={

@@ -2,11 +2,11 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { history } from '../../../../core/stock/ledger.js';
+import { CardSlice, SliceList } from '../../../components/CardSlice.js';
 import { ListRow } from '../../../components/ListRow.js';
 import { EmptyState, ErrorState, LoadingState } from '../../../components/States.js';
 import { useSheet } from '../../../hooks/useSheet.js';
 import { useStockroom } from '../../../stores/inventoryStore.js';
-import { CardSlice, SliceList } from './CardSlice.js';
 import { Change } from './Change.js';
 import { EntrySheet } from './EntrySheet.js';
 import { useEntryWords } from './useEntryWords.js';

@@ -3,12 +3,12 @@ import { memo, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { groupByRange } from '../../../../../core/stock/rows.js';
 import { Bead } from '../../../../components/beads/Bead.js';
+import { CardSlice, SliceList } from '../../../../components/CardSlice.js';
 import { Icon } from '../../../../components/Icon.js';
 import { ListRow, SectionTitle } from '../../../../components/ListRow.js';
 import { Row } from '../../../../components/Row.js';
 import { Quantity } from '../../../../components/stock/Quantity.js';
 import { useStockWords } from '../../../../hooks/useStockWords.js';
-import { CardSlice, SliceList } from '../../components/CardSlice.js';
 import { LowBadge } from '../../components/LowBadge.js';
 
 const itemsOf = (rows) =>

@@ -1,7 +1,7 @@
 // One row of a long list that looks like a single card, and the list that holds such rows.
 import { FlashList } from '@shopify/flash-list';
 import { View } from 'react-native';
-import { GUTTER, makeStyles, radius } from '../../../theme/index.js';
+import { GUTTER, makeStyles, radius } from '../theme/index.js';
 
 export function CardSlice({ isFirst, isLast, children }) {
   const styles = useStyles();
