@@ -51,6 +51,8 @@ export default {
     },
   },
   plugins: [
+    // iOS 27 ends an app at launch unless it uses the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     [
       'expo-splash-screen',
       { image: file('assets/logo.png'), imageWidth: 128, backgroundColor: BRAND.gradient[1] },

@@ -3,4 +3,6 @@ import { registerRootComponent } from 'expo';
 import { App } from './App.js';
 import { phoneDevice } from './src/device/index.js';
 
+if (!phoneDevice.apiUrl) throw new Error('This build has no API_URL. See docs/phones.md.');
+
 registerRootComponent(() => <App device={phoneDevice} />);

@@ -62,6 +62,9 @@ async function walk(
   const complaints = collectComplaints(page);
   async function shot(name) {
     await page.waitForTimeout(SETTLE_MS);
+    await page.waitForFunction(() =>
+      [...document.images].every((image) => image.complete || image.loading === 'lazy'),
+    );
     await page.screenshot({ path: join(folder, look, `${tour}-${name}.png`) });
     for (const flaw of new Set(await page.evaluate(findFlaws)))
       console.log(`${look} ${tour}-${name}: ${flaw}`);

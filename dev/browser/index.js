@@ -16,6 +16,7 @@ export const browserDevice = {
   apiUrl: apiUrlBeside(location.host),
   appVersion: Constants.expoConfig.version,
   storage,
+  colors: { toSrgb: (image) => image },
   files,
   fonts,
   ledScreen,

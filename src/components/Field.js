@@ -1,7 +1,7 @@
 // Form fields, each with its label above and its hint or error below.
-import { useState } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 import { makeStyles, radius, space, useTheme } from '../theme/index.js';
 import { Icon } from './Icon.js';
 import { IconButton } from './IconButton.js';
@@ -10,6 +10,8 @@ import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 const INSET = 14;
+// Android shows no keyboard for a field that is focused before its modal's window is.
+const FOCUS_DELAY_MS = Platform.OS === 'android' ? 250 : 0;
 
 /** A label, and a hint or an error, around any control. */
 export function FieldFrame({ label, hint, error, style, children }) {
@@ -27,14 +29,24 @@ export function FieldFrame({ label, hint, error, style, children }) {
   );
 }
 
-function InputBox({ before, after, invalid, boxStyle, onFocus, onBlur, ...input }) {
+function InputBox({ before, after, invalid, boxStyle, ref, autoFocus, onFocus, onBlur, ...input }) {
   const styles = useStyles();
   const theme = useTheme();
   const [focused, setFocused] = useState(false);
+  const field = useRef(null);
+  useImperativeHandle(ref, () => field.current);
+  useEffect(() => {
+    if (!autoFocus || !FOCUS_DELAY_MS) return undefined;
+    const timer = setTimeout(() => field.current.focus(), FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
   return (
     <Row style={[styles.box, focused && styles.focused, invalid && styles.invalid, boxStyle]}>
       {before}
       <TextInput
+        ref={field}
+        autoFocus={autoFocus && !FOCUS_DELAY_MS}
+        scrollEnabled={!input.multiline}
         placeholderTextColor={theme.muted}
         keyboardAppearance={theme.isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={1.6}

@@ -1,7 +1,8 @@
 // The frame of every screen: header, body and footer, clear of the system bars and the keyboard.
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FORM_WIDTH, GUTTER, makeStyles, PAGE_WIDTH, space } from '../theme/index.js';
+import { FormScroll } from './FormScroll.js';
 import { Header } from './Header.js';
 
 const WIDTHS = { form: FORM_WIDTH + 2 * GUTTER, page: PAGE_WIDTH };
@@ -23,26 +24,27 @@ export function Screen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const maxWidth = WIDTHS[width];
+  const homeBar = header.tab || aboveTabs ? 0 : insets.bottom;
   const column = [styles.column, { maxWidth }];
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={-homeBar}
       style={[styles.screen, { paddingLeft: insets.left, paddingRight: insets.right }]}
     >
       <Header maxWidth={maxWidth} {...header} />
       {scroll ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScroll
           refreshControl={refreshControl}
           contentContainerStyle={[column, styles.scrolled]}
         >
           {children}
-        </ScrollView>
+        </FormScroll>
       ) : (
         <View style={[column, styles.body]}>{children}</View>
       )}
       {footer && <View style={[column, styles.footer]}>{footer}</View>}
-      {!header.tab && !aboveTabs && <View style={{ height: insets.bottom }} />}
+      <View style={{ height: homeBar }} />
     </KeyboardAvoidingView>
   );
 }

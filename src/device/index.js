@@ -1,6 +1,7 @@
 // The phone's real adapters. dev/browser/ has a stand-in for each.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import Constants from 'expo-constants';
+import { colors } from './colors.js';
 import { files } from './files.js';
 import { fonts } from './fonts.js';
 import { ledScreen } from './ledScreen.js';
@@ -14,6 +15,7 @@ export const phoneDevice = {
   apiUrl: Constants.expoConfig.extra.apiUrl,
   appVersion: Constants.expoConfig.version,
   storage: AsyncStorage,
+  colors,
   files,
   fonts,
   ledScreen,

@@ -3,7 +3,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { DialogHost } from '../components/overlays/DialogHost.js';
-import { ToastHost } from '../components/overlays/ToastHost.js';
+import { RootToastHost } from '../components/overlays/ToastHost.js';
 import { SessionHost } from '../components/SessionHost.js';
 import { SyncHost } from '../components/SyncHost.js';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen.js';
@@ -14,6 +14,9 @@ import { LINKING } from './linking.js';
 import { ROUTES } from './routes/index.js';
 
 const Stack = createNativeStackNavigator();
+
+// iOS's back swipe stays at the edge, or it would take drags from sliders and zoomed pictures.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 function Home() {
   return useSettings((settings) => settings.welcomed) ? <HomeTabs /> : <WelcomeScreen />;
@@ -35,7 +38,7 @@ export function RootNavigator() {
       linking={LINKING}
       documentTitle={{ enabled: false }}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Home" component={Home} />
         {Object.entries(ROUTES).map(([name, route]) => (
           <Stack.Screen
@@ -48,7 +51,7 @@ export function RootNavigator() {
       </Stack.Navigator>
       <SessionHost />
       <SyncHost />
-      <ToastHost />
+      <RootToastHost />
       <DialogHost />
     </NavigationContainer>
   );

@@ -1,5 +1,6 @@
 // Runs a generator a few milliseconds at a time, so that touches and drawing get the thread in between.
-const SLICE_MS = 20;
+// A phone fires timers only on a frame, so a slice ends just short of two.
+const SLICE_MS = 28;
 
 /** `onProgress` gets the last value yielded in each slice. Gives a function that drops the run. */
 export function runInSlices(steps, { onProgress, onResult, onError }) {

@@ -11,6 +11,7 @@ import {
 import { KeyboardAvoidingView, Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { dropLayer, raiseLayer, ROOT_LAYER, useLayers } from '../../stores/layerStore.js';
 import { useTheme } from '../../theme/index.js';
 
@@ -20,6 +21,7 @@ export const LayerContext = createContext({ id: ROOT_LAYER, isOpen: true });
 
 function PresentedLayer({ visible, onClose, onGone, rise, clear, style, panelStyle, children }) {
   const theme = useTheme();
+  const insets = useSafeAreaInsets();
   const id = useId();
   const parent = useContext(LayerContext).id;
   const isRaised = useLayers(({ stack }) => stack.includes(id));
@@ -66,7 +68,11 @@ function PresentedLayer({ visible, onClose, onGone, rise, clear, style, panelSty
         >
           <Pressable aria-hidden tabIndex={-1} style={styles.fill} onPress={onClose} />
         </Animated.View>
-        <KeyboardAvoidingView behavior="padding" style={[styles.fill, styles.passThrough, style]}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={[styles.fill, styles.passThrough, style]}
+        >
           <Animated.View
             onAccessibilityEscape={onClose}
             style={[styles.passThrough, panelStyle, slide]}

@@ -1,12 +1,13 @@
 // A bottom sheet with a handle. A sheet that opens over another must be rendered inside it.
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { useIsScreenInFront } from '../../hooks/useIsScreenInFront.js';
 import { makeStyles, radius, space } from '../../theme/index.js';
+import { FormScroll } from '../FormScroll.js';
 import { IconButton } from '../IconButton.js';
 import { Fill, Row } from '../Row.js';
 import { Text } from '../Text.js';
@@ -64,9 +65,7 @@ function SheetPanel({ title, subtitle, onClose, scroll = true, tall, flush, foot
         </View>
       </GestureDetector>
       {scroll ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={padding}>
-          {children}
-        </ScrollView>
+        <FormScroll contentContainerStyle={padding}>{children}</FormScroll>
       ) : (
         <View style={[styles.grown, padding]}>{children}</View>
       )}

@@ -1,12 +1,12 @@
 // Shows the message from toastStore over whichever layer is on top.
 import { useContext, useEffect } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLayers } from '../../stores/layerStore.js';
 import { hideToast, useToast } from '../../stores/toastStore.js';
 import { FORM_WIDTH, makeStyles, radius, space, TOUCH_SIZE } from '../../theme/index.js';
 import { Icon } from '../Icon.js';
-import { Row } from '../Row.js';
+import { Fill, Row } from '../Row.js';
 import { Text } from '../Text.js';
 import { Touchable } from '../Touchable.js';
 import { LayerContext } from './ModalLayer.js';
@@ -55,6 +55,18 @@ export function ToastHost() {
   return toast && isOnTop ? <Toast toast={toast} /> : null;
 }
 
+/** The host over the whole window, which unlike a sheet does not rise with the keyboard by itself. */
+export function RootToastHost() {
+  const styles = useStyles();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.passThrough]}>
+      <Fill style={styles.passThrough}>
+        <ToastHost />
+      </Fill>
+    </KeyboardAvoidingView>
+  );
+}
+
 const useStyles = makeStyles((theme) => ({
   place: {
     position: 'absolute',
@@ -71,6 +83,7 @@ const useStyles = makeStyles((theme) => ({
     backgroundColor: theme.text,
     boxShadow: `0 6px 20px ${theme.shadow}`,
   },
+  passThrough: { pointerEvents: 'box-none' },
   inert: { pointerEvents: 'none' },
   message: { flexShrink: 1, paddingVertical: space.md },
   action: {

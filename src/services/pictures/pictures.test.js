@@ -1,10 +1,12 @@
 import { Camera } from 'expo-camera';
+import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import { openPicture } from './openPicture.js';
 import { pickPicture } from './pickPicture.js';
 
 jest.mock('expo-camera', () => ({ Camera: { requestCameraPermissionsAsync: jest.fn() } }));
+jest.mock('expo-image', () => ({ Image: { loadAsync: jest.fn() } }));
 jest.mock('expo-image-picker');
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
@@ -22,13 +24,22 @@ function systemDecoder() {
   return { context, saveAsync };
 }
 
-test('a 48-megapixel HEIC goes through the system’s decoder, shrinks by halves and comes out as PNG', async () => {
+test('a 48-megapixel HEIC is decoded small by the system and comes out as PNG', async () => {
   const { context, saveAsync } = systemDecoder();
+  const reduced = { width: 4096, height: 3072, release: jest.fn() };
+  Image.loadAsync.mockResolvedValue(reduced);
   const picture = await openPicture({ uri: 'file:///photo.heic', width: 8064, height: 6048 });
-  expect(ImageManipulator.manipulate).toHaveBeenCalledWith('file:///photo.heic');
-  expect(context.resize.mock.calls.map(([{ width }]) => width)).toEqual([4032, 2449]);
+  expect(ImageManipulator.manipulate).toHaveBeenCalledWith(reduced);
+  expect(reduced.release).toHaveBeenCalled();
+  expect(context.resize.mock.calls.map(([{ width }]) => width)).toEqual([2449]);
   expect(saveAsync).toHaveBeenCalledWith({ format: 'png' });
   expect(picture.uri).toBe('file:///upright.png');
+});
+
+test('no step shrinks a picture by more than half', async () => {
+  const { context } = systemDecoder();
+  await openPicture({ uri: 'file:///photo.jpg', width: 5712, height: 4284 });
+  expect(context.resize.mock.calls).toEqual([[{ width: 2856 }], [{ width: 2449 }]]);
 });
 
 test('a phone’s screenshot is not resampled', async () => {

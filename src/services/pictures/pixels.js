@@ -2,6 +2,7 @@
 import { FilterMode, ImageFormat, MipmapMode, Skia } from '@shopify/react-native-skia';
 import { Problem } from '../../../core/Problem.js';
 import { croppedSize, fitWithin, turnedSize, WHOLE_PICTURE } from '../../../core/picture/crop.js';
+import { device } from '../device.js';
 import { consume, drawImage, rgbaInfo } from './drawImage.js';
 import { keepPictureBytes } from './keptPictures.js';
 
@@ -13,6 +14,9 @@ export async function loadImage(uri) {
   if (!image) throw new Problem('pictures.unreadable');
   return image;
 }
+
+/** For a picture from the camera or the gallery, which may be in another color space. */
+export const loadPickedImage = async (uri) => device.colors.toSrgb(await loadImage(uri));
 
 /** The part of `image` inside `crop`, at the size that `sizeFor` makes of the part's own. */
 export function cropImage(image, crop, sizeFor) {
@@ -35,15 +39,6 @@ export function pixelsOf(image) {
   return { width: info.width, height: info.height, data: image.readPixels(0, 0, info) };
 }
 
-async function withShrunk(uri, { crop = WHOLE_PICTURE, maxSide = KEPT_SIDE }, read) {
-  const shrunk = consume(await loadImage(uri), (image) =>
-    cropImage(image, crop, (part) => fitWithin(part, maxSide)),
-  );
-  return consume(shrunk, read);
-}
-
-export const readPixels = (uri, options = {}) => withShrunk(uri, options, pixelsOf);
-
 // WebP keeps transparency at a tenth of a photo's PNG size; small pictures may be pixel art.
 export const encodeImage = (image) =>
   image.width() * image.height() <= LOSSLESS_PIXELS
@@ -51,5 +46,7 @@ export const encodeImage = (image) =>
     : image.encodeToBytes(ImageFormat.WEBP, 88);
 
 /** Copies a picture out of the cache, and resolves to its name in `device.files`. */
-export const keepPicture = async (uri, options = {}) =>
-  keepPictureBytes(await withShrunk(uri, options, encodeImage));
+export async function keepPicture(uri) {
+  const shrink = (image) => cropImage(image, WHOLE_PICTURE, (size) => fitWithin(size, KEPT_SIDE));
+  return keepPictureBytes(consume(consume(await loadPickedImage(uri), shrink), encodeImage));
+}

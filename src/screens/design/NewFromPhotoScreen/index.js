@@ -1,12 +1,12 @@
 // New from photo: choose a picture, crop it if wanted, and tune the pattern on a live preview.
 import { useEffect, useState } from 'react';
 import { usePicturePicker } from '../../../hooks/usePicturePicker.js';
-import { loadImage } from '../../../services/pictures/pixels.js';
+import { loadPickedImage } from '../../../services/pictures/pixels.js';
 import { showError } from '../../../stores/toastStore.js';
 import { ChoosePicture } from './components/ChoosePicture.js';
 import { Converter } from './components/Converter.js';
 
-const loadPicture = async ({ uri }) => ({ uri, image: await loadImage(uri) });
+const loadPicture = async ({ uri }) => ({ uri, image: await loadPickedImage(uri) });
 
 export function NewFromPhotoScreen({ route }) {
   const { picture: given, source = 'photo' } = route.params ?? {};

@@ -1,9 +1,8 @@
 // The frame over the picture. Its corners and edges resize it, and its middle moves it.
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
 import { dragCrop, gripAt } from '../../../../../core/picture/editCrop.js';
 import { makeStyles, radius } from '../../../../theme/index.js';
 
@@ -21,27 +20,32 @@ const boxOf = ({ left, top, right, bottom }) => ({
   bottom: percent(1 - bottom),
 });
 
+function cropGesture({ crop, view, square, onDrag, onChange }) {
+  const start = { x: 0, y: 0 };
+  function cropAfter({ x, y }) {
+    const grip = gripAt(crop, view, { x: start.x - FRAME_MARGIN, y: start.y - FRAME_MARGIN });
+    return dragCrop(crop, view, { grip, dx: x - start.x, dy: y - start.y, square });
+  }
+  return Gesture.Pan()
+    .minDistance(0)
+    .maxPointers(1)
+    .runOnJS(true)
+    .onBegin(({ x, y }) => Object.assign(start, { x, y }))
+    .onUpdate((touch) => onDrag(cropAfter(touch)))
+    .onEnd((touch, isComplete) => isComplete && onChange(cropAfter(touch)))
+    .onFinalize(() => onDrag(null));
+}
+
 export function CropFrame({ crop, view, square, onChange, children }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const [dragged, setDragged] = useState(null);
   const shown = dragged ?? crop;
 
-  const touchDown = useSharedValue({ x: 0, y: 0 });
-
-  function cropAfter(touch) {
-    const { x, y } = touchDown.get();
-    const grip = gripAt(crop, view, { x: x - FRAME_MARGIN, y: y - FRAME_MARGIN });
-    return dragCrop(crop, view, { grip, dx: touch.x - x, dy: touch.y - y, square });
-  }
-  const pan = Gesture.Pan()
-    .minDistance(0)
-    .maxPointers(1)
-    .runOnJS(true)
-    .onBegin(({ x, y }) => touchDown.set({ x, y }))
-    .onUpdate((touch) => setDragged(cropAfter(touch)))
-    .onEnd((touch, isComplete) => isComplete && onChange(cropAfter(touch)))
-    .onFinalize(() => setDragged(null));
+  const pan = useMemo(
+    () => cropGesture({ crop, view, square, onDrag: setDragged, onChange }),
+    [crop, onChange, square, view],
+  );
 
   const shade = {
     borderLeftWidth: shown.left * view.width,

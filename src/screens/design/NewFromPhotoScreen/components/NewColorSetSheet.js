@@ -4,8 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { readText } from '../../../../../core/text/readText.js';
 import { ColorPickerSheet } from '../../../../components/beads/ColorPickerSheet.js';
 import { Button } from '../../../../components/Button.js';
-import { Chip } from '../../../../components/Chip.js';
-import { Row } from '../../../../components/Row.js';
 import { saveColorSet } from '../../../../stores/colorSetStore.js';
 import { askText } from '../../../../stores/dialogStore.js';
 
@@ -39,19 +37,23 @@ export function NewColorSetSheet({ palette, inUse, onSaved, ...sheet }) {
       colors={palette.colors}
       selected={indexes}
       onPick={toggle}
-      header={
-        <Row>
-          <Chip icon="add" label={t('convert.addInUse')} onPress={addInUse} />
-        </Row>
-      }
       footer={
-        <Button
-          variant="filled"
-          icon="checkmark"
-          label={t('convert.saveSet')}
-          disabled={indexes.length === 0}
-          onPress={save}
-        />
+        <>
+          <Button
+            compact
+            variant="soft"
+            icon="add"
+            label={t('convert.addInUse')}
+            onPress={addInUse}
+          />
+          <Button
+            variant="filled"
+            icon="checkmark"
+            label={t('convert.saveSet')}
+            disabled={indexes.length === 0}
+            onPress={save}
+          />
+        </>
       }
       {...sheet}
     />

@@ -1,11 +1,12 @@
 // The few settings that a beginner needs, with the rest behind "More options".
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { LIMITS, STYLES } from '../../../../../core/convert/index.js';
 import { MAX_HEIGHT } from '../../../../../core/pattern/limits.js';
 import { Card } from '../../../../components/Card.js';
 import { ChipGroup } from '../../../../components/Chip.js';
+import { FormScroll } from '../../../../components/FormScroll.js';
 import { Icon } from '../../../../components/Icon.js';
 import { ListRow } from '../../../../components/ListRow.js';
 import { SwitchRow } from '../../../../components/SwitchRow.js';
@@ -50,7 +51,7 @@ export function SettingsForm(form) {
   const scroller = useRef(null);
   const SizeFields = result?.widthSetBy === 'grid' ? GridFields : WidthField;
   return (
-    <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+    <FormScroll ref={scroller}>
       <Card form style={styles.card}>
         <ChipGroup
           label={t('convert.style')}
@@ -90,7 +91,7 @@ export function SettingsForm(form) {
           <MoreOptions {...form} />
         </ScrolledTo>
       )}
-    </ScrollView>
+    </FormScroll>
   );
 }
 

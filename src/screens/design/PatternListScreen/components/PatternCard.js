@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { PatternThumbnail } from '../../../../components/beads/PatternThumbnail.js';
 import { Card } from '../../../../components/Card.js';
 import { IconButton } from '../../../../components/IconButton.js';
+import { Row } from '../../../../components/Row.js';
 import { SyncBadge } from '../../../../components/SyncBadge.js';
 import { Text } from '../../../../components/Text.js';
 import { Touchable } from '../../../../components/Touchable.js';
@@ -12,21 +13,22 @@ import { space } from '../../../../theme/index.js';
 
 export function PatternCard({ pattern, onOpen, onMenu }) {
   const { t } = useTranslation();
-  const format = useFormat();
+  // On a narrow card the date moves down whole.
+  const updated = useFormat().ago(pattern.updatedAt).replaceAll(' ', '\u00A0');
   return (
     <Card flush>
       <Touchable onPress={onOpen} onLongPress={onMenu}>
         <PatternThumbnail pattern={pattern} strip />
         <View style={styles.caption}>
-          <Text variant="label" numberOfLines={1} style={styles.title}>
-            {pattern.title}
-          </Text>
-          <View style={styles.facts}>
-            <Text variant="note" tone="muted" numberOfLines={1} style={styles.factsText}>
-              {`${pattern.width}×${pattern.height} · ${format.ago(pattern.updatedAt)}`}
+          <Row gap={space.xs}>
+            <Text variant="label" numberOfLines={2} style={styles.title}>
+              {pattern.title}
             </Text>
             <SyncBadge patternId={pattern.id} />
-          </View>
+          </Row>
+          <Text variant="note" tone="muted" style={styles.facts}>
+            {`${pattern.width}×${pattern.height} · ${updated}`}
+          </Text>
         </View>
       </Touchable>
       <IconButton
@@ -42,9 +44,13 @@ export function PatternCard({ pattern, onOpen, onMenu }) {
 }
 
 const styles = StyleSheet.create({
-  caption: { padding: space.md, paddingTop: space.sm + 2, gap: space.xs },
-  title: { marginRight: space.xl },
-  facts: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
-  factsText: { flex: 1 },
-  menu: { position: 'absolute', right: 0, bottom: 20 },
+  caption: {
+    padding: space.md,
+    paddingTop: space.sm + 2,
+    paddingBottom: space.md + 2,
+    gap: space.sm,
+  },
+  title: { flex: 1 },
+  facts: { marginRight: space.xl },
+  menu: { position: 'absolute', right: -2, bottom: 0 },
 });

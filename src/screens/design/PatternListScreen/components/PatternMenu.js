@@ -1,12 +1,11 @@
 // Rename, duplicate or delete a pattern.
 import { useTranslation } from 'react-i18next';
-import { MAX_TITLE_LENGTH } from '../../../../../core/pattern/limits.js';
-import { countCharacters } from '../../../../../core/text/countCharacters.js';
 import { ActionSheet } from '../../../../components/overlays/ActionSheet.js';
 import { sweepPicturesLater } from '../../../../services/pictures/keptPictures.js';
 import { createPattern, deletePattern, updatePattern } from '../../../../stores/patternStore.js';
 import { showToast } from '../../../../stores/toastStore.js';
 import { askTitle } from '../../askTitle.js';
+import { copyTitle } from '../../copyTitle.js';
 
 export function PatternMenu({ pattern, ...sheet }) {
   const { t } = useTranslation();
@@ -16,13 +15,7 @@ export function PatternMenu({ pattern, ...sheet }) {
     if (title) await updatePattern(pattern.id, { title });
   }
 
-  function duplicate() {
-    const title = t('patterns.copyOf', { title: pattern.title });
-    createPattern({
-      ...pattern,
-      title: countCharacters(title) > MAX_TITLE_LENGTH ? pattern.title : title,
-    });
-  }
+  const duplicate = () => createPattern({ ...pattern, title: copyTitle(pattern.title) });
 
   async function remove() {
     const restore = await deletePattern(pattern.id);
