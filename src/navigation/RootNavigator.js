@@ -8,6 +8,7 @@ import { SessionHost } from '../components/SessionHost.js';
 import { SyncHost } from '../components/SyncHost.js';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen.js';
 import { useSettings } from '../stores/settingsStore.js';
+import { ageToast } from '../stores/toastStore.js';
 import { useTheme } from '../theme/index.js';
 import { HomeTabs } from './HomeTabs.js';
 import { LINKING } from './linking.js';
@@ -36,6 +37,7 @@ export function RootNavigator() {
     <NavigationContainer
       theme={useMemo(() => navigationTheme(theme), [theme])}
       linking={LINKING}
+      onStateChange={ageToast}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>

@@ -12,3 +12,12 @@ export const showError = (error, { action } = {}) =>
   useToast.setState({ toast: { message: describeError(error), action, isError: true } });
 
 export const hideToast = () => useToast.setState({ toast: null });
+
+let carriedOver = null;
+
+/** A toast follows the user to the screen that its action led to, and no further. */
+export function ageToast() {
+  const { toast } = useToast.getState();
+  if (toast && toast === carriedOver) hideToast();
+  carriedOver = toast;
+}

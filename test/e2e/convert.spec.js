@@ -77,8 +77,7 @@ test('a sprite is recognised, gets a bead for each pixel, and loses its backgrou
   await tap(page, 'Across: more');
   await expect(facts(page)).toContainText(`${width + 1}×${height}`);
   await tap(page, 'Find the grid again');
-  await tap(page, 'More options');
-  await flip(page, 'Remove the background');
+  await tap(page, 'Remove the background');
   await expect(facts(page)).toContainText(
     `${width}×${height} · ${totalBeads(countColors(cells))} beads`,
   );

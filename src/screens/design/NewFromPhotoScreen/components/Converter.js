@@ -9,7 +9,7 @@ import { Screen } from '../../../../components/Screen.js';
 import { useLeaveGuard } from '../../../../hooks/useLeaveGuard.js';
 import { useIsWide } from '../../../../hooks/useIsWide.js';
 import { feelSuccess } from '../../../../services/haptics.js';
-import { showError } from '../../../../stores/toastStore.js';
+import { hideToast, showError, showToast } from '../../../../stores/toastStore.js';
 import { GUTTER } from '../../../../theme/index.js';
 import { useFreeTitle } from '../../useFreeTitle.js';
 import { saveConversion } from '../saveConversion.js';
@@ -38,6 +38,7 @@ export function Converter({ image, source }) {
     if (hasNoBeads) return;
     const patternId = await saveConversion(result, { title, source });
     feelSuccess();
+    hideToast();
     allowLeaving();
     navigation.replace('Editor', { patternId });
   });
@@ -53,6 +54,12 @@ export function Converter({ image, source }) {
     if (chosen === crop) return;
     setCrop(chosen);
     change({ grid: null, backgroundPoints: [] });
+  }
+
+  function removeBackground() {
+    change({ removeBackground: true });
+    const undo = { label: t('common.undo'), onPress: () => change({ removeBackground: false }) };
+    showToast(t('convert.backgroundRemoved'), { action: undo });
   }
 
   if (isCropping) return <CropStep image={image} initialCrop={crop} onDone={finishCrop} />;
@@ -74,6 +81,7 @@ export function Converter({ image, source }) {
         <Preview
           {...conversion}
           grows={isWide}
+          onRemoveBackground={choices.removeBackground ? null : removeBackground}
           onPickPoint={choices.removeBackground ? addBackground : null}
         />
         <View style={[styles.controls, isWide ? styles.beside : styles.below]}>

@@ -3,24 +3,35 @@ import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { EMPTY } from '../../../../../core/pattern/limits.js';
 import { containIn } from '../../../../../core/picture/crop.js';
 import { BeadCanvas } from '../../../../components/BeadCanvas/index.js';
 import { ColorStrip } from '../../../../components/beads/ColorStrip.js';
 import { Card } from '../../../../components/Card.js';
-import { Icon } from '../../../../components/Icon.js';
 import { ProgressBar } from '../../../../components/ProgressBar.js';
-import { Row } from '../../../../components/Row.js';
 import { LoadingState } from '../../../../components/States.js';
 import { Text } from '../../../../components/Text.js';
-import { Touchable } from '../../../../components/Touchable.js';
 import { useMeasuredSize } from '../../../../hooks/useMeasuredSize.js';
 import { usePatternFacts } from '../../../../hooks/usePatternFacts.js';
 import { describeError } from '../../../../services/describeError.js';
-import { makeStyles, radius, space, TOUCH_SIZE } from '../../../../theme/index.js';
+import { makeStyles, space } from '../../../../theme/index.js';
 import { PictureView } from './PictureView.js';
+import { Pill } from './Pill.js';
 
 // With smaller beads than this, the holes would wash the colors out.
 const SMALLEST_RING = 10;
+
+// A ground of white beads looks like empty pegs, so a beginner would not think to remove it.
+function hasPlainGround(result) {
+  if (!result || result.style === 'photo') return false;
+  const { cells, width } = result;
+  return (
+    cells[0] !== EMPTY &&
+    [width - 1, cells.length - width, cells.length - 1].every(
+      (corner) => cells[corner] === cells[0],
+    )
+  );
+}
 
 function Facts({ result, error }) {
   const styles = useStyles();
@@ -75,24 +86,18 @@ function Picture({ result, room, onPickPoint }) {
           )}
         </View>
       </GestureDetector>
-      <Touchable
+      <Pill
+        icon="eye-outline"
         label={t('convert.compare')}
         onPressIn={() => setIsComparing(true)}
         onPressOut={() => setIsComparing(false)}
         style={styles.compare}
-      >
-        <Row gap={6} style={styles.pill}>
-          <Icon name="eye-outline" size={16} tone="onOverlay" />
-          <Text variant="tag" tone="onOverlay" style={styles.unselectable}>
-            {t('convert.compare')}
-          </Text>
-        </Row>
-      </Touchable>
+      />
     </>
   );
 }
 
-export function Preview({ result, error, progress, grows, onPickPoint }) {
+export function Preview({ result, error, progress, grows, onPickPoint, onRemoveBackground }) {
   const styles = useStyles();
   const { t } = useTranslation();
   const [room, onLayout] = useMeasuredSize();
@@ -101,6 +106,14 @@ export function Preview({ result, error, progress, grows, onPickPoint }) {
     <Card flush style={grows ? styles.grown : [styles.shrinks, { height }]}>
       <View onLayout={onLayout} style={styles.stage}>
         {result && room && <Picture result={result} room={room} onPickPoint={onPickPoint} />}
+        {onRemoveBackground && hasPlainGround(result) && (
+          <Pill
+            icon="cut-outline"
+            label={t('convert.removeBackground')}
+            onPress={onRemoveBackground}
+            style={styles.offer}
+          />
+        )}
         {!result && !error && <LoadingState />}
         {progress !== null && (
           <ProgressBar label={t('convert.working')} progress={progress} style={styles.progress} />
@@ -123,20 +136,8 @@ const useStyles = makeStyles((theme) => ({
     backgroundColor: theme.stage,
   },
   original: { position: 'absolute', backgroundColor: theme.board },
-  compare: {
-    position: 'absolute',
-    top: 2,
-    right: space.sm,
-    minHeight: TOUCH_SIZE,
-    justifyContent: 'center',
-  },
-  pill: {
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderRadius: radius.round,
-    backgroundColor: theme.overlay,
-  },
-  unselectable: { userSelect: 'none' },
+  compare: { top: 2, right: space.sm },
+  offer: { bottom: 2, left: space.sm },
   progress: { position: 'absolute', left: space.md, right: space.md, bottom: space.md },
   facts: { paddingHorizontal: space.md, paddingVertical: space.sm + 2 },
 }));
