@@ -1,4 +1,6 @@
 // Sign-in codes and sessions.
+import { randomUUID } from 'node:crypto';
+
 import { jest } from '@jest/globals';
 
 import { LANGUAGES } from '../../core/text/languages.js';
@@ -77,13 +79,59 @@ test('30 parallel guesses get five tries between them', async () => {
   await verify('guess@example.com', code).expect(400);
 });
 
-test('an address gets five codes a quarter of an hour, whoever asks and however it is typed', async () => {
-  const ask = (address) => callerOf(server.url).post('/auth/code', { address });
+test('a caller gets five codes for an address in a quarter of an hour, however it is typed', async () => {
+  const ask = (address) => server.guest.post('/auth/code', { address });
   for (let sent = 0; sent < 5; sent++) await ask('13900139000').expect(200);
   const refused = await ask('+86 139 0013 9000').expect(429);
   expect(refused.body.error).toMatchObject({ code: 'account.tooOften', details: { minutes: 15 } });
   server.clock.advance({ minutes: 15 });
   await ask('13900139000').expect(200);
+});
+
+describe('while strangers ask for codes to the same address', () => {
+  function deviceFor(address, caller = callerOf(server.url)) {
+    const asker = { address, deviceKey: randomUUID() };
+    const ask = () => caller.post('/auth/code', asker);
+    const enter = (code) => caller.post('/auth/verify', { ...asker, code });
+    const getCode = () =>
+      ask()
+        .expect(200)
+        .then(() => server.standIns.accounts.sentTo(address).code);
+    return { ask, enter, getCode, signIn: async () => enter(await getCode()).expect(200) };
+  }
+
+  async function countSent(address, { networks, times }) {
+    let sent = 0;
+    for (let network = 0; network < networks; network++) {
+      const caller = callerOf(server.url);
+      for (let time = 0; time < times; time++) {
+        server.clock.advance({ minutes: 5 });
+        if ((await deviceFor(address, caller).ask()).ok) sent++;
+      }
+    }
+    return sent;
+  }
+
+  test('they neither replace the owner’s code nor spend its tries', async () => {
+    const [owner, stranger] = [deviceFor('+8613500135001'), deviceFor('+8613500135001')];
+    const code = await owner.getCode();
+    const wrong = otherThan(await stranger.getCode());
+    for (let tries = 0; tries < 6; tries++) await stranger.enter(wrong).expect(400);
+    await owner.enter(code).expect(200);
+  });
+
+  test('asking again and again leaves the owner a code, even on a new device', async () => {
+    expect(await countSent('+8613500135002', { networks: 2, times: 16 })).toBe(17);
+    await deviceFor('+8613500135002').signIn();
+  });
+
+  test('many networks get 30 codes a day, and a device that signed in before has its own', async () => {
+    const owner = deviceFor('+8613500135003');
+    await owner.signIn();
+    server.clock.advance({ days: 1 });
+    expect(await countSent('+8613500135003', { networks: 17, times: 2 })).toBe(30);
+    await owner.signIn();
+  });
 });
 
 test('a caller gets 20 codes an hour, whatever the addresses', async () => {
@@ -95,10 +143,20 @@ test('a caller gets 20 codes an hour, whatever the addresses', async () => {
   expect(answers.filter(({ status }) => status === 429)).toHaveLength(2);
 });
 
-test('a code that cannot be sent is reported', async () => {
-  jest.spyOn(server.context.gateways.sms, 'send').mockRejectedValueOnce(new Error('down'));
-  const { body } = await server.guest.post('/auth/code', { address: '13600136000' }).expect(502);
-  expect(body.error.code).toBe('account.codeNotSent');
+test('a code that cannot be sent is reported, and costs neither the last code nor the day’s', async () => {
+  const address = '13600136000';
+  const { code } = await askForCode(address);
+  const send = jest.spyOn(server.context.gateways.sms, 'send').mockRejectedValue(new Error('down'));
+  const askInVain = () => server.guest.post('/auth/code', { address }).expect(502);
+  expect((await askInVain()).body.error.code).toBe('account.codeNotSent');
+  await verify(address, code).expect(200);
+
+  for (let time = 0; time < 16; time++) {
+    server.clock.advance({ minutes: 15 });
+    await askInVain();
+  }
+  send.mockRestore();
+  await signIn(address);
 });
 
 test('signing out ends that session, or all the others', async () => {

@@ -11,7 +11,7 @@ export async function deleteAccount(context, userId) {
     );
     for (const area of ctx.areas) await area.deleteAccount?.(ctx, userId);
 
-    for (const table of ['sessions', 'feedback']) {
+    for (const table of ['sessions', 'known_devices', 'feedback']) {
       await ctx.db.run(`DELETE FROM ${table} WHERE user_id = $1`, [userId]);
     }
     // An answer kept for someone else's retry may quote this person's name or address.
