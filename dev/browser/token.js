@@ -1,8 +1,10 @@
-// The session token, in localStorage.
+// Session tokens, in localStorage.
 export const TOKEN_KEY = 'beadlark.session';
 
-export const token = {
-  read: async () => localStorage.getItem(TOKEN_KEY),
-  write: async (value) => localStorage.setItem(TOKEN_KEY, value),
-  remove: async () => localStorage.removeItem(TOKEN_KEY),
-};
+const item = (key) => ({
+  read: async () => localStorage.getItem(key),
+  write: async (value) => localStorage.setItem(key, value),
+  remove: async () => localStorage.removeItem(key),
+});
+
+export const token = { ...item(TOKEN_KEY), toRevoke: item('beadlark.toRevoke') };

@@ -3,6 +3,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 import { credentials } from '../services/api/credentials.js';
+import { sendRevocations } from '../services/revocations.js';
 import { sendQueuedFeedback } from './feedbackQueue.js';
 import { useNetwork } from './networkStore.js';
 import { currentUser, refreshAccount, updateAccount } from './sessionStore.js';
@@ -23,6 +24,7 @@ export function catchUpOnAccount() {
 }
 
 function catchUp() {
+  sendRevocations();
   sendQueuedFeedback().catch(leaveForNextTime);
   catchUpOnAccount();
 }

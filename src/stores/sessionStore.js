@@ -6,6 +6,7 @@ import { credentials, currentToken, setToken } from '../services/api/credentials
 import { openQueriesOf } from '../services/api/keptQueries.js';
 import { queryClient } from '../services/api/queryClient.js';
 import { device } from '../services/device.js';
+import { queueRevocation, sendRevocations } from '../services/revocations.js';
 import { eraseOwner, openRecords } from '../services/storage/records.js';
 import { offerUpload } from './localWork.js';
 import { currentOwner, LOCAL_OWNER, onOwnerChange, switchOwner } from './ownerStore.js';
@@ -69,9 +70,9 @@ async function forgetSession() {
 
 export async function signOut() {
   const token = currentToken();
+  if (token) await queueRevocation(token);
   await forgetSession();
-  // Offline the server cannot be told, but the token's only copy is gone.
-  if (token) accountApi.signOut(token).catch(() => {});
+  sendRevocations();
 }
 
 export async function deleteAccount() {

@@ -93,6 +93,24 @@ test("signing out revokes the token, and the next account sees nothing of the la
   await expect(page.getByText(title)).toHaveCount(0);
 });
 
+test('signing out offline revokes the token once the device is back online', async ({
+  page,
+  context,
+}) => {
+  const ann = await makeUser();
+  await signIn(page, ann);
+  await openSettings(page);
+  await button(page, 'Sign out').waitFor();
+  await context.setOffline(true);
+  await tap(page, 'Sign out');
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).tap();
+  await button(page, 'Sign in').waitFor();
+  await expect(ann.api.get('/account')).resolves.toMatchObject({ id: ann.id });
+
+  await context.setOffline(false);
+  await expect.poll(() => ann.api.get('/account').catch(String)).toContain('401');
+});
+
 test('feedback written offline and signed out is sent after a restart', async ({ page }) => {
   await openApp(page);
   await page.route('**/feedback', (route) => route.abort());
