@@ -1,12 +1,13 @@
 // What a device notes on a stored pattern, so that the record is its own place in the sync queue.
 //
 // record.sync = {
-//   base       the server's version of the beads that these were drawn on
-//   version    set while the beads, or the deletion, are unsent
-//   changedAt  when each unsent detail was changed
-//   seen       the stamp of the server's copy that those details were changed on
-//   picture    { file, mediaId } once the underlay's picture is on the server
-//   conflict   the other device's pattern, until the user chooses
+//   base          the server's version of the beads that these were drawn on
+//   version       set while the beads, or the deletion, are unsent
+//   changedAt     when each unsent detail was changed
+//   seen          the stamp of the server's copy that those details were changed on
+//   underlaySeen  the stamp of the last copy whose underlay this device took, or chose against
+//   picture       { file, mediaId } once the underlay's picture is on the server
+//   conflict      the other device's pattern, until the user chooses
 // }
 import { changedDetails, haveSameBeads } from './patternParts.js';
 
@@ -15,6 +16,7 @@ export const NEVER_SYNCED = {
   version: null,
   changedAt: {},
   seen: 0,
+  underlaySeen: 0,
   picture: null,
   conflict: null,
 };
@@ -86,6 +88,7 @@ export function toChange(record) {
     ...(sync.version && { version: sync.version, packedCells }),
     base: sync.base,
     seen: sync.seen,
+    underlaySeen: sync.underlaySeen,
     changedAt: sendableDetails(record),
     underlay: sendableUnderlay(record),
   };

@@ -15,6 +15,9 @@ export function takeRemote(record, remote) {
   if (sync.conflict) return withSync(record, { conflict: remote.deleted ? null : remote });
   if (sync.version) return record;
   if (remote.deleted) return null;
+  // So are the beads beneath an unsent underlay, which may not fit the server's.
+  const isUnderlayUnsent = 'underlay' in sync.changedAt;
+  if (isUnderlayUnsent && record.underlay && !haveSameBeads(record, remote)) return record;
 
   const { version, stamp, ...pattern } = remote;
   const unsent = Object.keys(sync.changedAt);
@@ -25,7 +28,7 @@ export function takeRemote(record, remote) {
     sync: { ...sync, base: version, seen: unsent.length ? sync.seen : stamp },
   };
   for (const name of unsent) taken[name] = record[name];
-  return 'underlay' in sync.changedAt ? taken : withSync(taken, { picture });
+  return isUnderlayUnsent ? taken : withSync(taken, { picture, underlaySeen: stamp });
 }
 
 /** The server has answered the push of `sent`. What was changed here since then stays unsent. */
@@ -51,7 +54,12 @@ export function keepMine(record, moment) {
   const { conflict, picture } = record.sync;
   const theirs = localUnderlay(conflict.underlay, picture).underlay;
   const version = nextVersion(record.sync, moment);
-  const rebased = withSync(record, { base: conflict.version, version, conflict: null });
+  const rebased = withSync(record, {
+    base: conflict.version,
+    underlaySeen: conflict.stamp,
+    version,
+    conflict: null,
+  });
   const differs = awaitsUpload(record) || !isSame(record.underlay, theirs);
   return noteDetails(rebased, differs ? ['underlay'] : [], moment);
 }

@@ -5,6 +5,7 @@
 // push is told from a concurrent edit even after other devices have built on it.
 import { beadsOf, haveSameBeads, isSame } from '../../../core/sync/patternParts.js';
 import { winningWrite } from './lastWrite.js';
+import { leavesUnderlayBehind, movesBeads, placesOnMovedBeads } from './underlayFit.js';
 
 const RUNS_REMEMBERED = 200;
 
@@ -22,7 +23,8 @@ const includes = (lineage, { run, step }) =>
 const extend = (lineage, version) =>
   [...lineage.filter(({ run }) => run !== version.run), version].slice(-RUNS_REMEMBERED);
 
-function mergeBeads(stored, { base, seen, changedAt, ...pattern }) {
+function mergeBeads(stored, change, sender) {
+  const { base, seen, underlaySeen, changedAt, ...pattern } = change;
   const { body } = stored;
   const { version } = pattern;
   if (!version || includes(stored.lineage, version)) return stored;
@@ -33,26 +35,38 @@ function mergeBeads(stored, { base, seen, changedAt, ...pattern }) {
     return pattern.deleted || haveSameBeads(pattern, body) ? stored : CONFLICT;
   }
   if (pattern.deleted) return { body: pattern, lineage, writes: {} };
-  return { ...stored, lineage, body: { ...body, ...beadsOf(pattern), version } };
+  if (leavesUnderlayBehind(stored, change, sender)) return CONFLICT;
+  const move = movesBeads(change, body) && { beadsMoved: { deviceId: sender.deviceId } };
+  return {
+    lineage,
+    body: { ...body, ...beadsOf(pattern), version },
+    writes: { ...stored.writes, ...move },
+  };
 }
 
 function mergeDetails(stored, change, sender) {
+  // The lineage also holds each device's last change to the underlay, to know a repeat of it.
+  const placing = { run: `underlay ${sender.deviceId}`, step: change.changedAt.underlay };
+  const isRepeat = stored.lineage.some((known) => isSame(known, placing));
+  if (!isRepeat && placesOnMovedBeads(stored, change, sender)) return CONFLICT;
+
   let merged = stored;
   for (const [name, changedAt] of Object.entries(change.changedAt)) {
     const write = winningWrite(sender, { changedAt, seen: change.seen }, stored.writes[name]);
-    if (!write) continue;
+    if (!write || (name === 'underlay' && isRepeat)) continue;
     const body = { ...merged.body, [name]: change[name] };
     merged = { ...merged, body, writes: { ...merged.writes, [name]: write } };
+    if (name === 'underlay') merged.lineage = extend(merged.lineage, placing);
   }
   return merged;
 }
 
 /** The row to store, `stored` itself if the change does nothing, or CONFLICT. */
 export function mergePattern(stored, change, sender, stamps) {
-  const withBeads = mergeBeads(stored, change);
+  const withBeads = mergeBeads(stored, change, sender);
   if (withBeads === CONFLICT) return CONFLICT;
   const merged = withBeads.body.deleted ? withBeads : mergeDetails(withBeads, change, sender);
-  if (merged === stored) return stored;
+  if (merged === stored || merged === CONFLICT) return merged;
 
   const stamp = stamps.next();
   const writes = Object.entries(merged.writes).map(([name, write]) => [name, { stamp, ...write }]);

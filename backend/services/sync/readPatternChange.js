@@ -17,6 +17,7 @@ const FACTS = {
   createdAt: isTime,
   updatedAt: isTime,
   seen: isTime,
+  underlaySeen: isTime,
 };
 const UNDERLAY = {
   mediaId: isUuid,
@@ -56,7 +57,7 @@ function readChange(raw) {
     title: readTitle(raw.title),
     boardId: readBoardId(raw.boardId),
     underlay: readOptional(raw.underlay, UNDERLAY),
-    ...readShape(raw, FACTS),
+    ...readShape({ underlaySeen: raw.seen, ...raw }, FACTS),
   };
 }
 
