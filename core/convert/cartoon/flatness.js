@@ -1,23 +1,77 @@
-// Tells a drawing from a photo: a drawing is calm areas with sharp edges between them.
-import { channelGap } from '../raster.js';
+// Tells a drawing from a photo: a drawing keeps to a few exact colors, with edges between them.
+// JPEG ripple hides how flat its areas are, but not that their pixels crowd around those colors.
+import { channelGap, CLEAR_LEVEL, levelOf } from '../raster.js';
+import { between } from '../stages.js';
+import { spreadOver, survey } from './survey.js';
 
-const CALM = 2;
-const GROUND_GAP = 44;
+const POINTS = 2500;
+const GROUND_GAP = 10;
+const SAME_INK_GAP = 7;
+const NEW_INK_GAP = 28;
+const EDGE_REACHES = [5, 2];
+const EDGE_CONTRAST = 40;
+const [NARROW, WIDE] = [2, 12];
 
-/** From a survey's findings: over 1 for most drawings, and under 0.5 for most photos. */
-export function flatnessOf({ flats, edges, textures }) {
-  const total = (groups) => groups.reduce((sum, { count }) => sum + count, 0);
+/** The log of the odds that the picture is a drawing. The weights were fitted to real pictures. */
+export function* flatnessOf(raster) {
+  const { flats } = yield* between(0, 0.5, survey(raster, POINTS));
   // A plain ground says nothing about the subject that stands on it.
-  const isGround = ({ pixel, roughness }) =>
-    roughness < CALM && channelGap(pixel, flats[0].pixel) < GROUND_GAP;
-  const ground = total(flats.filter(isGround));
-  const calm = total(flats.filter(({ roughness }) => roughness < CALM)) - ground;
-  const grainy = total(flats) - ground - calm;
-  const subject = calm + grainy + edges + textures;
+  const ground = raster.pixels[0] < 0 && flats[0];
+  const isSubject = (pixel) => !ground || channelGap(pixel, ground.pixel) > GROUND_GAP;
+  const purity = purityOf(flats.filter(({ pixel }) => isSubject(pixel)));
+  const { levels, area, edges, chroma } = yield* between(0.5, 1, measureSubject(raster, isSubject));
+  // Line art is all edges, and covers little of its ground.
+  const linework = edges * (2 - area);
+  return 12.6 * crowdingOf(levels) + 1.8 * purity + 5.2 * linework + 3.6 * chroma - 10.3;
+}
 
-  const isSmoothShading = edges < subject * 0.03 && total(flats.slice(12)) > subject * 0.1;
-  if (edges === 0 || isSmoothShading || ground + calm < subject * 0.1) return 0;
-  // A small photo is full of edges too, but has no plain ground.
-  const edgeWeight = ground > subject / 4 ? 1.4 : 0.5;
-  return (2 * calm + edgeWeight * edges) / (1 + textures + grainy / 2);
+/** A count for each level, and as shares: its `area`, its points near `edges`, and their `chroma`. */
+function* measureSubject(raster, isSubject) {
+  const { width, pixels } = raster;
+  const around = [-1, 1, -width, width].flatMap((step) => EDGE_REACHES.map((far) => far * step));
+  const levels = new Array(CLEAR_LEVEL + 1).fill(0);
+  let [count, edges, chroma] = [1, 0, 0];
+  yield* spreadOver(raster, POINTS, (at) => {
+    const pixel = pixels[at];
+    if (!isSubject(pixel)) return;
+    const level = levelOf(pixel);
+    const isEdge = (offset) =>
+      Math.abs(levelOf(pixels[at + offset] ?? pixel) - level) >= EDGE_CONTRAST;
+    count++;
+    levels[level]++;
+    if (around.some(isEdge)) edges++;
+    chroma += chromaOf(pixel) / 255;
+  });
+  const area = count / Math.min(POINTS, pixels.length);
+  return { levels, area, edges: edges / count, chroma: chroma / count };
+}
+
+// Turning a pixel's channels by one sets each against another.
+const chromaOf = (pixel) => channelGap(pixel, ((pixel >> 8) & 0xffff) | (pixel << 16));
+
+/** How much more often than in even shading two similar levels are all but equal: 0 to 0.8. */
+function crowdingOf(levels) {
+  let [close, similar] = [0, 1];
+  levels.forEach((count, level) => {
+    for (let apart = -WIDE; count > 0 && apart <= WIDE; apart++) {
+      const pairs = count * (levels[level + apart] ?? 0);
+      similar += pairs;
+      if (Math.abs(apart) <= NARROW) close += pairs;
+    }
+  });
+  return close / similar - (2 * NARROW + 1) / (2 * WIDE + 1);
+}
+
+/** The log of the flat area that has a color of its own, over that which is a shade of one. */
+function purityOf(flats) {
+  const inks = [];
+  // A handful of points proves nothing either way.
+  let [pure, shaded] = [5, 5];
+  for (const { pixel, count } of flats) {
+    const gap = inks.reduce((least, ink) => Math.min(least, channelGap(ink, pixel)), 255);
+    if (gap > NEW_INK_GAP) inks.push(pixel);
+    if (gap > NEW_INK_GAP || gap <= SAME_INK_GAP) pure += count;
+    else shaded += count;
+  }
+  return Math.log(pure / shaded);
 }

@@ -2,58 +2,48 @@
 import { channelGap, lumaOf, meanRgb } from '../raster.js';
 
 const FLAT_GAP = 10;
-const EDGE_GAP = 56;
 const LINE_CONTRAST = 32;
 
-/**
- * About `wanted` points' findings. `flats` and `lines` are groups of like pixels, largest first:
- * `{pixel, count, roughness}`. The points that are not flat are counted as `edges` or `textures`.
- */
-export function* survey(
-  { width, height, pixels },
-  wanted,
-  { flatGap = FLAT_GAP, findLines = false } = {},
-) {
+/** Calls `visit(at, x, y)` for the opaque ones among about `wanted` evenly spread pixels. */
+export function* spreadOver({ width, height, pixels }, wanted, visit) {
   const step = Math.max(1, Math.sqrt((width * height) / wanted));
-  const reach = width * height < 160 * 160 ? 1 : 2;
-  const flats = new Map();
-  const lines = new Map();
-  let edges = 0;
-  let textures = 0;
   for (let row = 0; row * step < height; row++) {
     const y = (row * step) | 0;
-    const up = y < reach ? 0 : reach * width;
-    const down = y + reach < height ? reach * width : 0;
     // Rows start at different places, so that no upright line slips between the points.
     for (let along = (row * step * 0.382) % step; along < width; along += step) {
-      const x = along | 0;
-      const at = y * width + x;
-      const pixel = pixels[at];
-      if (pixel >= 0) continue;
-      const left = pixels[x < reach ? at : at - reach];
-      const right = pixels[x + reach < width ? at + reach : at];
-      const above = pixels[at - up];
-      const below = pixels[at + down];
-      let gap = 0;
-      if ((left & right & above & below) >= 0) gap = 255;
-      else if (pixel !== left || pixel !== right || pixel !== above || pixel !== below) {
-        gap = Math.max(
-          channelGap(pixel, left),
-          channelGap(pixel, right),
-          channelGap(pixel, above),
-          channelGap(pixel, below),
-        );
-      }
-      if (gap <= flatGap) add(flats, pixel & 0xf8f8f8, pixel, gap);
-      else if (gap < EDGE_GAP) textures++;
-      else edges++;
-      if (gap > flatGap && findLines && isOnLine(pixels, at, width)) {
-        add(lines, pixel & 0xe0e0e0, pixel, gap);
-      }
+      const at = y * width + (along | 0);
+      if (pixels[at] < 0) visit(at, along | 0, y);
     }
     yield y / height;
   }
-  return { flats: toGroups(flats), lines: toGroups(lines), edges, textures };
+}
+
+/** `flats` and `lines`: groups of like pixels, largest first, as `{pixel, count, roughness}`. */
+export function* survey(raster, wanted, { flatGap = FLAT_GAP, findLines = false } = {}) {
+  const { width, height, pixels } = raster;
+  const reach = width * height < 160 * 160 ? 1 : 2;
+  const flats = new Map();
+  const lines = new Map();
+  yield* spreadOver(raster, wanted, (at, x, y) => {
+    const pixel = pixels[at];
+    const left = pixels[x < reach ? at : at - reach];
+    const right = pixels[x + reach < width ? at + reach : at];
+    const above = pixels[y < reach ? at : at - reach * width];
+    const below = pixels[y + reach < height ? at + reach * width : at];
+    let gap = 0;
+    if ((left & right & above & below) >= 0) gap = 255;
+    else if (pixel !== left || pixel !== right || pixel !== above || pixel !== below) {
+      gap = Math.max(
+        channelGap(pixel, left),
+        channelGap(pixel, right),
+        channelGap(pixel, above),
+        channelGap(pixel, below),
+      );
+    }
+    if (gap <= flatGap) add(flats, pixel & 0xf8f8f8, pixel, gap);
+    else if (findLines && isOnLine(pixels, at, width)) add(lines, pixel & 0xe0e0e0, pixel, gap);
+  });
+  return { flats: toGroups(flats), lines: toGroups(lines) };
 }
 
 /** Whether a pixel is darker, or lighter, than what lies on both sides of it. */
