@@ -1,5 +1,5 @@
 // The cartoon style: recognised, free of blends, with whole outlines and small dots.
-import { beadFor, beadsIn, cellAt, convert } from '../../../test/support/conversions.js';
+import { beadFor, beadsIn, cellAt, convert, palette } from '../../../test/support/conversions.js';
 import {
   balloon,
   BALLOON_INKS,
@@ -8,6 +8,8 @@ import {
   outlinedCat,
   scenery,
 } from '../../../test/support/drawnArt.js';
+import { colorDifference, hexToLab } from '../../color/index.js';
+import { colorAt } from '../../palettes/index.js';
 
 const WHITE = beadFor('#FFFFFF');
 
@@ -82,4 +84,46 @@ test('a photo is taken for a photo, also on a plain ground, but can be made a ca
   const forced = convert(photo, { style: 'cartoon' });
   expect(forced).toMatchObject({ style: 'cartoon', recognizedStyle: 'photo' });
   expect(cellAt(forced, 29, 48)).not.toBe(cellAt(forced, 29, 20));
+});
+
+test.each([100, 140, 200])('flat art in a JPEG of %s pixels is a cartoon', async (size) => {
+  const result = convert(await drawArt(balloon, { ground: '#FFFFFF', quality: 65, size }));
+  expect(result.style).toBe('cartoon');
+  expect(beadsIn(result)).toHaveLength(BALLOON_INKS.length + 1);
+});
+
+test('a shape of one color on transparency is a cartoon', async () => {
+  const disc = await drawArt('<circle cx="50" cy="50" r="40" fill="#EA596E"/>');
+  expect(convert(disc).style).toBe('cartoon');
+});
+
+test('a polished thing on white, with no grain at all, is a photo', async () => {
+  const stops = ['#555', '#EEE', '#888', '#DDD', '#333'].map(
+    (color, i) => `<stop offset="${i / 4}" stop-color="${color}"/>`,
+  );
+  const ring = `<linearGradient id="steel">${stops.join('')}</linearGradient>
+    <circle cx="50" cy="50" r="35" fill="none" stroke="url(#steel)" stroke-width="14"/>`;
+  const picture = await drawArt(ring, { ground: '#FFFFFF', quality: 90, size: 900 });
+  expect(convert(picture).style).toBe('photo');
+});
+
+test.each(['#DFDFDF', '#F4ABBA'])('a small JPEG keeps its pale area of %s', async (pale) => {
+  const shapes = `<circle cx="50" cy="35" r="28" fill="#DD2E44"/>
+    <rect x="20" y="72" width="60" height="12" rx="6" fill="${pale}" stroke="#000" stroke-width="3"/>`;
+  const result = convert(await drawArt(shapes, { ground: '#FFFFFF', quality: 75, size: 128 }));
+  const { hex } = colorAt(palette, cellAt(result, 50, 78));
+  expect(colorDifference(hexToLab(hex), hexToLab(pale))).toBeLessThan(6);
+});
+
+test('the ripple along an edge makes no beads of a darker ink', async () => {
+  const shapes = `<circle cx="50" cy="50" r="44" fill="#DD2E44"/>
+    <circle cx="50" cy="70" r="12" fill="#A0041E"/>`;
+  const { cells } = convert(await drawArt(shapes, { ground: '#FFFFFF', quality: 60, size: 200 }));
+  expect(beadsIn({ cells: cells.slice(0, cells.length / 2) })).toHaveLength(2);
+});
+
+test.each([0.5, 1, 1.5])('a small JPEG keeps an outline %s hundredths thick', async (line) => {
+  const picture = await drawArt(outlinedCat(line), { ground: '#FFFFFF', quality: 75, size: 200 });
+  const broken = [29, 58, 120, 200].filter((width) => leaks(convert(picture, { width })));
+  expect(broken).toEqual([]);
 });

@@ -12,7 +12,7 @@ export function* flattenCells(raster, drawing, layout) {
   const cells = vote.winners.slice();
   // In a photo, what looks like dots and lines is only texture.
   if (drawing.isFlat) {
-    yield* between(0.5, 0.6, keepDots(cells, vote, drawing.inks, width));
+    yield* between(0.5, 0.6, keepDots(cells, vote, drawing.inks, layout));
     yield* between(0.6, 1, traceLines(cells, raster, drawing, vote, layout));
   }
 

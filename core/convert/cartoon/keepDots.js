@@ -6,10 +6,13 @@ import { distanceToBlend } from './tones.js';
 const MIN_AREA = 0.25;
 const MAX_CELLS = 6;
 const MIN_CONTRAST = 56;
+// Along an edge, JPEG leaves specks of up to this many pixels in any color.
+const SPECK_PIXELS = 8;
 
 /** Paints the dots into `cells`, a copy of the vote's winners. */
-export function* keepDots(cells, { winners, runnersUp, runnerUpShares }, inks, width) {
+export function* keepDots(cells, { winners, runnersUp, runnerUpShares }, inks, { rect, width }) {
   const around = neighborOffsets(width);
+  const speckArea = SPECK_PIXELS * (width / rect.width) ** 2;
   const seen = new Uint8Array(cells.length);
   for (let start = 0; start < cells.length; start++) {
     if ((start & 511) === 0) yield start / cells.length;
@@ -36,6 +39,7 @@ export function* keepDots(cells, { winners, runnersUp, runnerUpShares }, inks, w
       }
     }
     if (area < MIN_AREA || patch.length > MAX_CELLS || neighbors.has(ink)) continue;
+    if (neighbors.size > 1 && runnerUpShares[middle] < speckArea) continue;
     const isBlend =
       ground && [...neighbors].some((other) => distanceToBlend(inks[ink], ground, inks[other]) < 8);
     if (!isBlend) cells[middle] = ink;

@@ -36,7 +36,8 @@ export function* readDrawing(raster, { isFlat }) {
     for (let steps = 1, gap = 0; steps <= MAX_BLUR; steps++) {
       const next = pixels[at + steps * step];
       const nextGap = next < 0 ? channelGap(pixel, next) : 0;
-      if (nextGap < gap + 3) break;
+      // JPEG overshoots at the end of a slope, and then falls back a little to the true color.
+      if (nextGap < gap + 3) return nextGap * 2 > gap ? next : end;
       end = next;
       gap = nextGap;
     }

@@ -108,6 +108,7 @@ export function* traceLines(cells, raster, drawing, { areas, filled }, { rect, w
   // One bead is no line: it came from a ripple or a notch in an edge.
   const around = neighborOffsets(width);
   for (const [cell, before] of replaced) {
-    if (!around.some((offset) => cells[cell + offset] === cells[cell])) cells[cell] = before;
+    const goesOn = (offset) => claims[cell + offset] || cells[cell + offset] === cells[cell];
+    if (!around.some(goesOn)) cells[cell] = before;
   }
 }
