@@ -135,7 +135,7 @@ test('a pattern is published across a sign-in, its caption edited, and the work 
   await signInByCode(page, ann.email, server.url);
   await agree(page, 'Not now');
 
-  await expect(shownText(page, 'The maker keeps this pattern private.')).toBeVisible();
+  await expect(shownText(page, 'Only you have the pattern.')).toBeVisible();
   expect((await mei.api.get('/feed/latest')).items).toMatchObject([
     { title: 'Little whale', caption: 'Splash', allowImport: false, picture: { width: 300 } },
   ]);

@@ -17,6 +17,7 @@ import { communityApi } from '../../../../services/api/communityApi.js';
 import { profileQuery } from '../../../../services/community/queries.js';
 import { feelSuccess } from '../../../../services/haptics.js';
 import { createPattern } from '../../../../stores/patternStore.js';
+import { useUser } from '../../../../stores/sessionStore.js';
 import { showToast } from '../../../../stores/toastStore.js';
 import { space } from '../../../../theme/index.js';
 import { FollowButton } from '../../components/FollowButton.js';
@@ -49,6 +50,7 @@ function ImportButton({ workId }) {
 export function WorkStory({ work }) {
   const { t } = useTranslation();
   const format = useFormat();
+  const isOwn = useUser()?.id === work.author.id;
   const profile = useQuery(profileQuery(work.author.id)).data;
   return (
     <View style={styles.story}>
@@ -63,7 +65,7 @@ export function WorkStory({ work }) {
           <Row style={styles.fill}>
             <Icon name="lock-closed-outline" size={18} tone="muted" />
             <Text variant="subtitle" tone="muted" style={styles.fill}>
-              {t('community.errors.importNotAllowed')}
+              {t(isOwn ? 'community.work.onlyYours' : 'community.errors.importNotAllowed')}
             </Text>
           </Row>
         )}
