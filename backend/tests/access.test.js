@@ -1,24 +1,7 @@
 // Calls every route signed out, as the wrong user and with a dead token.
-// A table's `arrange` makes things that belong to `owner`; they fill the :parameters by name.
 import { createRouters } from '../app.js';
-import { accountsAccess } from './access/accounts.js';
-import { commissionsAccess } from './access/commissions.js';
-import { communityAccess } from './access/community.js';
-import { paymentsAccess } from './access/payments.js';
-import { shareAccess } from './access/share.js';
-import { shopAccess } from './access/shop.js';
-import { syncAccess } from './access/sync.js';
+import { requestOf, TABLES } from './access/index.js';
 import { callerOf, setUpTestServer } from './support/testServer.js';
-
-const TABLES = {
-  accounts: accountsAccess,
-  sync: syncAccess,
-  share: shareAccess,
-  community: communityAccess,
-  commissions: commissionsAccess,
-  shop: shopAccess,
-  payments: paymentsAccess,
-};
 
 const server = setUpTestServer();
 
@@ -38,17 +21,12 @@ for (const [area, { arrange, routes }] of Object.entries(TABLES)) {
   const arrangeOnce = () =>
     (arranged ??= server.makeUser().then((owner) => arrange?.(server, owner)));
 
-  for (const [route, { signedOut, stranger, body, query }] of Object.entries(routes)) {
+  for (const [route, entry] of Object.entries(routes)) {
+    const { signedOut, stranger } = entry;
     test(`${area}: ${route}`, async () => {
       const things = await arrangeOnce();
-      const [method, pattern] = route.split(' ');
-      const path = pattern.replace(/:(\w+)/g, (_, name) => {
-        expect(things).toHaveProperty(name);
-        return things[name];
-      });
-      const address = `${path}?${new URLSearchParams(query?.(things))}`;
-      const statusFor = async (caller) =>
-        (await caller[method.toLowerCase()](address, body?.(things))).status;
+      const { method, address, body } = requestOf(route, entry, things);
+      const statusFor = async (caller) => (await caller[method](address, body)).status;
 
       expect({
         signedOut: await statusFor(server.guest),

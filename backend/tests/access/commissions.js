@@ -16,7 +16,11 @@ export const commissionsAccess = {
     'GET /requests/jobs': members(200),
     'POST /requests': members(200, () => requestFor()),
     'GET /requests/:requestId': { signedOut: 404, stranger: 404 },
-    'PATCH /requests/:requestId': members(403, () => ({ status: 'completed' })),
+    'PATCH /requests/:requestId': members(403, () => ({
+      status: 'disputed',
+      note: 'Broken',
+      tracking: TRACKING,
+    })),
     'PUT /requests/:requestId/tracking': members(403, () => ({ tracking: TRACKING })),
     'PUT /requests/:requestId/address': members(403, () => ({ address: ADDRESS })),
     'POST /bids': members(409, ({ requestId }) => ({ requestId, priceFen: 100, days: 1 })),
