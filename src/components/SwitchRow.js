@@ -10,15 +10,14 @@ export function SwitchRow({ title, value, onChange, ...row }) {
     feelPick();
     onChange(!value);
   };
-  const thumbColor = value ? theme.onPrimary : theme.onOverlay;
   const indicator = (
     <View aria-hidden style={styles.inert}>
       <Switch
         value={value}
-        trackColor={{ false: theme.track, true: theme.primary }}
+        trackColor={{ false: theme.track, true: theme.switchedOn }}
         ios_backgroundColor={theme.track}
-        thumbColor={thumbColor}
-        activeThumbColor={thumbColor}
+        thumbColor={theme.onOverlay}
+        activeThumbColor={theme.onOverlay}
       />
     </View>
   );

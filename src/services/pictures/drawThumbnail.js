@@ -62,14 +62,14 @@ export function drawThumbnail(pattern) {
     canvas.restore();
     if (cell < SMALLEST_RING) return;
     tileRing(canvas, cell, {
-      radius: 0.48,
+      radius: 0.51,
       thickness: 0.08,
       color: RIM,
       blendMode: BlendMode.SrcATop,
     });
     tileRing(canvas, cell, {
-      radius: 0.33,
-      thickness: 0.34,
+      radius: 0.335,
+      thickness: 0.39,
       color: 'black',
       blendMode: BlendMode.DstIn,
     });
