@@ -66,3 +66,7 @@ test('a search matches names in any letter case', () => {
     'H01',
   ]);
 });
+
+test('the short code that a chart prints finds its bead', () => {
+  expect(searchColors(getPalette('perler-midi').colors, 'p01')[0].code).toBe('80-19001');
+});

@@ -1,7 +1,8 @@
 // Finds colors by what people type: "c01", "Ｃ１" and "C-1" all mean C1.
 import { foldText } from '../text/foldText.js';
+import { cellCode } from './cellCode.js';
 
-export const foldCode = (code) =>
+const foldCode = (code) =>
   foldText(code)
     .replace(/\d+/g, (digits) => digits.replace(/^0+(?=\d)/, ''))
     .replace(/[\s_-]/g, '');
@@ -15,7 +16,7 @@ export function searchColors(colors, query) {
   const partial = [];
   for (const color of colors) {
     const ownCode = foldCode(color.code);
-    if (ownCode === code) exact.push(color);
+    if (ownCode === code || foldCode(cellCode(color)) === code) exact.push(color);
     else if (ownCode.includes(code) || foldText(`${color.code} ${color.name}`).includes(words)) {
       partial.push(color);
     }

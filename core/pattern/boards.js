@@ -4,7 +4,7 @@ import { getPalette } from '../palettes/index.js';
 export const DEFAULT_BOARD_ID = 'square-29';
 
 // A board with no pitch of its own is sold for several bead sizes.
-export const BOARDS = [
+const BOARDS = [
   { id: 'square-29', pegs: 29 },
   { id: 'mini-26', pegs: 26, beadSizeMm: 2.6 },
   { id: 'mini-50', pegs: 50, beadSizeMm: 2.6 },

@@ -3,11 +3,11 @@
 const SLICE_MS = 28;
 
 /** `onProgress` gets the last value yielded in each slice. Gives a function that drops the run. */
-export function runInSlices(steps, { onProgress, onResult, onError }) {
+export function runInSlices(steps, { sliceMs = SLICE_MS, onProgress, onResult, onError }) {
   let timer = setTimeout(runSlice);
 
   function runSlice() {
-    const deadline = performance.now() + SLICE_MS;
+    const deadline = performance.now() + sliceMs;
     let step;
     try {
       do step = steps.next();
@@ -20,7 +20,7 @@ export function runInSlices(steps, { onProgress, onResult, onError }) {
       onResult(step.value);
     } else {
       timer = setTimeout(runSlice);
-      onProgress(step.value);
+      onProgress?.(step.value);
     }
   }
 

@@ -1,5 +1,6 @@
 // A bead to tap, over its code and a note such as its count.
 import { View } from 'react-native';
+import { cellCode } from '../../../core/palettes/cellCode.js';
 import { colorLabel } from '../../../core/palettes/index.js';
 import { feelPick } from '../../services/haptics.js';
 import { makeStyles, radius, space } from '../../theme/index.js';
@@ -40,7 +41,7 @@ export function BeadButton({
         )}
       </View>
       <Text variant="tag" numberOfLines={1}>
-        {color.code}
+        {cellCode(color)}
       </Text>
       {Boolean(note) && (
         <Text variant="note" tone="muted" numberOfLines={1}>

@@ -11,7 +11,7 @@ import { SectionTitle } from '../ListRow.js';
 import { ChoiceRow } from '../overlays/ChoiceSheet.js';
 import { Sheet } from '../overlays/Sheet.js';
 
-export function Swatches({ colors }) {
+function Swatches({ colors }) {
   const styles = useStyles();
   return (
     <View style={styles.swatches}>
