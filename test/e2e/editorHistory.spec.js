@@ -58,6 +58,17 @@ test('a second finger 80 ms late changes nothing, with any tool, and keeps redo'
   await expectSketch(board, 'rr... .b... ....r');
 });
 
+test('a late second finger that lifts at once takes back no bead', async ({ page }) => {
+  const board = await openSketch(page, '..... .....');
+  await board.tap(0, 0);
+  const [first, second] = [board.pointOf(2, 1), board.pointOf(4, 1)];
+  await board.fingers.down(first);
+  await page.waitForTimeout(80);
+  await board.fingers.tap(first, second);
+  await board.tap(1, 0);
+  await expectSketch(board, 'rr... .....');
+});
+
 test('two fingers undo, three redo, and a held button repeats', async ({ page }) => {
   const board = await openSketch(page, '..... .....');
   for (const x of [0, 1, 2, 3]) await board.tap(x, 0);

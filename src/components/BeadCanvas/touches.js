@@ -6,11 +6,13 @@
 //   dragStart, drag (the motion since dragStart), dragEnd, dragCancel
 
 const TAP_MS = 400;
+// The fingers of one tap land this close together. A later one is a stray touch or a pinch.
+const TOGETHER_MS = 60;
 // How far a finger may roll, in points, and still be standing.
 const STROKE_SLOP = 6;
 const DRAG_SLOP = 10;
 // A stroke this far along was meant, so a stray touch ends it and does not wipe it out.
-const MEANT_STROKE = { ms: 400, samples: 12 };
+const MEANT_STROKE = { ms: 200, points: 24 };
 
 function distance(a, b) {
   'worklet';
@@ -54,16 +56,18 @@ export function fingersDown(touch, changed, { time, draws }, emit) {
   if (!touch) {
     const phase = draws && changed.length === 1 ? 'stroke' : 'rest';
     if (phase === 'stroke') emit('strokeStart', changed[0]);
-    return regrip({ phase, startedAt: time, samples: 0, mostFingers: 0 }, changed, emit);
+    const first = { phase, startedAt: time, landedAt: time, isTogether: true, reach: 0 };
+    return regrip({ ...first, mostFingers: 0 }, changed, emit);
   }
   let { phase } = touch;
   if (phase === 'stroke') {
-    const meant = time - touch.startedAt > MEANT_STROKE.ms && touch.samples >= MEANT_STROKE.samples;
+    const meant = time - touch.startedAt > MEANT_STROKE.ms && touch.reach > MEANT_STROKE.points;
     emit(meant ? 'strokeEnd' : 'strokeCancel');
-    const [first] = touch.fingers;
-    phase = meant || distance(first, first.anchor) > DRAG_SLOP ? 'drag' : 'rest';
+    phase = touch.reach > DRAG_SLOP ? 'drag' : 'rest';
   }
-  return regrip({ ...touch, phase }, [...without(touch.fingers, changed), ...changed], emit);
+  const isTogether = touch.isTogether && time - touch.landedAt <= TOGETHER_MS;
+  const fingers = [...without(touch.fingers, changed), ...changed];
+  return regrip({ ...touch, phase, landedAt: time, isTogether }, fingers, emit);
 }
 
 export function fingersMove(touch, changed, emit) {
@@ -74,9 +78,9 @@ export function fingersMove(touch, changed, emit) {
     return { ...finger, x, y };
   });
   const travel = Math.max(...fingers.map((finger) => distance(finger, finger.anchor)));
-  if (touch.phase === 'stroke' && (touch.samples > 0 || travel > STROKE_SLOP)) {
+  if (touch.phase === 'stroke' && (touch.reach > 0 || travel > STROKE_SLOP)) {
     emit('strokeMove', fingers[0]);
-    return { ...touch, fingers, samples: touch.samples + 1 };
+    return { ...touch, fingers, reach: Math.max(touch.reach, travel) };
   }
   const starts = touch.phase === 'rest' && travel > DRAG_SLOP;
   if (!starts && touch.phase !== 'drag') return { ...touch, fingers };
@@ -95,7 +99,7 @@ export function fingersUp(touch, changed, { time }, emit) {
     emit('strokeEnd');
   } else if (touch.phase === 'drag') {
     emit('dragEnd');
-  } else if (touch.phase === 'rest' && time - touch.startedAt <= TAP_MS) {
+  } else if (touch.phase === 'rest' && touch.isTogether && time - touch.startedAt <= TAP_MS) {
     if (touch.mostFingers === 1) emit('tap', touch.fingers[0].anchor);
     else emit('fingersTap', touch.mostFingers);
   }
@@ -105,7 +109,7 @@ export function fingersUp(touch, changed, { time }, emit) {
 /** Where the finger that began a stroke at `startedAt` is, if it has neither moved nor lifted. */
 export function restingFinger(touch, startedAt) {
   'worklet';
-  const rests = touch?.phase === 'stroke' && touch.startedAt === startedAt && touch.samples === 0;
+  const rests = touch?.phase === 'stroke' && touch.startedAt === startedAt && touch.reach === 0;
   return rests ? touch.fingers[0].anchor : null;
 }
 

@@ -46,11 +46,21 @@ test('a second finger cancels the stroke, and the finger that stays never draws'
   );
 });
 
-test('a stray touch keeps a long stroke, and is no undo', () => {
+test.each([
+  ['a long stroke', [20, 40, 60, 80, 100, 120, 140]],
+  ['a quick dash', [15, 30, 45]],
+  ['a scribble that is back where it began', [30, 15, 0]],
+])('a stray touch keeps %s, and is no undo', (_name, places) => {
   const hand = createHand().down([0, 0, 0]);
-  for (let x = 10; x < 200; x += 10) hand.wait(30).move([0, x, 0]);
-  hand.down([1, 300, 300]).up([1, 300, 300], [0, 190, 0]);
+  for (const x of places) hand.wait(80).move([0, x, 0]);
+  hand.down([1, 300, 300]).up([1, 300, 300], [0, places.at(-1), 0]);
   expect(hand.events.slice(-3)).toEqual(['strokeEnd', 'dragStart', 'dragEnd']);
+});
+
+test.each([80, 150, 350])('a second finger %d ms late that lifts at once is no undo', (ms) => {
+  const hand = createHand().down([0, 50, 50]).wait(ms).down([1, 150, 50]);
+  hand.wait(20).up([1, 150, 50]).up([0, 50, 50]);
+  expect(hand.events).toEqual(['strokeStart', 'strokeCancel']);
 });
 
 test.each([2, 3])('%d fingers tap, whether they land together or one by one', (count) => {

@@ -70,9 +70,12 @@ export async function findBoard(page, { width, height }) {
       await page.evaluate((ms) => new Promise((done) => setTimeout(done, ms)), LONG_PRESS_MS);
       await fingers.up();
     },
-    tapWithFingers(fingerCount) {
+    async tapWithFingers(fingerCount) {
       const { x, y } = pointOf(width / 2, height / 2);
-      return fingers.tap(...count(fingerCount, (finger) => ({ x: x + (finger - 1) * 40, y })));
+      // Time stands still, so that a slow machine cannot make one finger late.
+      await page.clock.setFixedTime(Date.now());
+      await fingers.tap(...count(fingerCount, (finger) => ({ x: x + (finger - 1) * 40, y })));
+      await page.clock.setSystemTime(Date.now());
     },
     /** Two fingers around the peg `at` spread by `zoom`, twist by `turn`° and travel `by` points. */
     pinch({ at = [(width - 1) / 2, (height - 1) / 2], zoom = 1, turn = 0, by = [0, 0] }) {
