@@ -1,20 +1,50 @@
 // Cells as short text, for storage and the API: all low bytes, then all high bytes, deflated, in base64.
 import base64 from 'base64-js';
-import { deflateSync, inflateSync } from 'fflate';
+import { Deflate, inflateSync } from 'fflate';
+import { finish } from '../convert/stages.js';
 import { getPalette } from '../palettes/index.js';
 import { Problem } from '../Problem.js';
 import { MAX_HEIGHT, MAX_WIDTH } from './limits.js';
 
-export function packCells(cells) {
+// Each takes about 3 ms without a JIT. Base64 turns three bytes at a time into text.
+const DEFLATED_AT_ONCE = 2048;
+const ENCODED_AT_ONCE = 3 * 4096;
+
+function toBytes(cells) {
   const { length } = cells;
   const bytes = new Uint8Array(length * 2);
   bytes.set(cells);
   let highBits = 0;
   for (let i = 0; i < length; i++) highBits |= bytes[length + i] = cells[i] >> 8;
   // Most patterns use no index past 255, and then the high bytes are left out.
-  const used = highBits ? bytes : bytes.subarray(0, length);
-  return base64.fromByteArray(deflateSync(used, { level: 1 }));
+  return highBits ? bytes : bytes.subarray(0, length);
 }
+
+/** packCells as a generator of short steps, for packing while the user draws. */
+export function* packCellsInSteps(cells) {
+  const bytes = toBytes(cells);
+  let deflated = new Uint8Array(0);
+  const stream = new Deflate({ level: 1, mem: 4 }, (chunk) => {
+    const longer = new Uint8Array(deflated.length + chunk.length);
+    longer.set(deflated);
+    longer.set(chunk, deflated.length);
+    deflated = longer;
+  });
+  for (let at = 0; at < bytes.length; at += DEFLATED_AT_ONCE) {
+    yield;
+    const isLast = at + DEFLATED_AT_ONCE >= bytes.length;
+    stream.push(bytes.subarray(at, at + DEFLATED_AT_ONCE), isLast);
+    if (!isLast) stream.flush();
+  }
+  let text = '';
+  for (let at = 0; at < deflated.length; at += ENCODED_AT_ONCE) {
+    yield;
+    text += base64.fromByteArray(deflated.subarray(at, at + ENCODED_AT_ONCE));
+  }
+  return text;
+}
+
+export const packCells = (cells) => finish(packCellsInSteps(cells));
 
 const isWithin = (value, max) => Number.isInteger(value) && value >= 1 && value <= max;
 

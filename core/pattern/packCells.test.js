@@ -1,5 +1,6 @@
 import fc from 'fast-check';
-import { packCells, unpackCells } from './packCells.js';
+import { MAX_HEIGHT, MAX_WIDTH } from './limits.js';
+import { packCells, packCellsInSteps, unpackCells } from './packCells.js';
 
 const UNREADABLE = 'patterns.unreadable';
 const packed = (cells, fields) => ({
@@ -15,6 +16,21 @@ test.each([255, 291])('cells with indexes up to %i come back unchanged', (max) =
     fc.property(fc.uint16Array({ max, minLength: 1, maxLength: 200, size: 'max' }), (cells) => {
       expect(unpackCells(packed(cells))).toEqual(cells);
     }),
+  );
+});
+
+test('large boards, from flat to noisy, are packed in many steps and come back unchanged', () => {
+  const anyHeight = fc.oneof(fc.constant(MAX_HEIGHT), fc.integer({ min: 11, max: MAX_HEIGHT }));
+  const anyColors = fc.constantFrom(2, 9, 256, 292);
+  fc.assert(
+    fc.property(anyHeight, anyColors, fc.nat(24), (height, colors, flatness) => {
+      const size = { width: MAX_WIDTH, height };
+      const cellAt = (_, i) => ((i * i) >>> flatness) % colors;
+      const cells = new Uint16Array(MAX_WIDTH * height).map(cellAt);
+      expect(unpackCells(packed(cells, size)).join()).toBe(cells.join());
+      expect([...packCellsInSteps(cells)].length).toBeGreaterThan(height / 11);
+    }),
+    { numRuns: 25 },
   );
 });
 
