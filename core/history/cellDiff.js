@@ -35,9 +35,13 @@ export function diffCells(before, after, counts, { from = 0, to = after.length }
     size = writeNumber(bytes, size, start - lastEnd);
     size = writeNumber(bytes, size, (end - start) * 2 + (isRun ? 1 : 0));
     for (let i = start, stride = isRun ? end - start : 1; i < end; i += stride) {
-      size = writeNumber(bytes, size, before[i] ^ after[i]);
-      counts[before[i]] -= stride;
-      counts[after[i]] += stride;
+      const was = before[i];
+      const now = after[i];
+      // Without a JIT, a call for each cell shows in a large step.
+      if ((was ^ now) < LONG_NUMBER) bytes[size++] = was ^ now;
+      else size = writeNumber(bytes, size, was ^ now);
+      counts[was] -= stride;
+      counts[now] += stride;
     }
     lastEnd = end;
   }

@@ -5,6 +5,10 @@ import { applyDiff, diffCells } from './cellDiff.js';
 // What the editor changes in a pattern, besides its cells.
 const EDITED_FIELDS = ['width', 'height', 'paletteId', 'boardId', 'underlay'];
 
+/** Only these fields of the pattern, or else all that the editor changes. */
+export const editedFieldsOf = (pattern, fields = EDITED_FIELDS) =>
+  Object.fromEntries(fields.map((field) => [field, pattern[field]]));
+
 // Equal values give equal text, whatever order their keys came in.
 const fieldText = (value) => JSON.stringify(value ?? null, Object.keys(value ?? {}).sort());
 

@@ -4,12 +4,13 @@ import { createQueue } from '../services/createQueue.js';
 import { holdPictures } from '../services/pictures/keptPictures.js';
 import {
   filesInStoredHistories,
+  handOverHistories,
   openHistoryRecords,
   removeHistoriesOfDeletedPatterns,
 } from '../services/storage/historyRecords.js';
 import { createSession } from './editor/createSession.js';
 import { startAutosave } from './editor/startAutosave.js';
-import { currentOwner, onOwnerChange } from './ownerStore.js';
+import { currentOwner, LOCAL_OWNER, onOwnerChange } from './ownerStore.js';
 import { openPattern, usePatterns } from './patternStore.js';
 
 const editors = new Map();
@@ -17,7 +18,11 @@ const followers = new Set();
 // A pattern that is opened again straight away waits for its last save.
 const inTurn = createQueue();
 
+// Work uploaded to an account keeps its undo. On a full disk it opens without.
+const takeOverLocalHistories = () => handOverHistories(LOCAL_OWNER, currentOwner()).catch(() => {});
+
 async function start(id) {
+  await takeOverLocalHistories();
   const record = usePatterns.getState().patterns[id];
   const pattern = openPattern(id);
   const historyRecords = openHistoryRecords(currentOwner(), id);
@@ -75,6 +80,7 @@ onOwnerChange(() => {
   for (const { autosave } of leaving) autosave.savePatternAtOnce();
   return inTurn(async () => {
     await Promise.all(leaving.map(stop));
+    await takeOverLocalHistories();
     await removeHistoriesOfDeletedPatterns();
   });
 });

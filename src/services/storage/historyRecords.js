@@ -2,6 +2,7 @@
 import { v4 as uuid } from 'uuid';
 import { fingerprint } from '../../../core/history/fingerprint.js';
 import { EMPTY_HISTORY, filesInHistory, historyOf } from '../../../core/history/history.js';
+import { changedFields, editedFieldsOf } from '../../../core/history/steps.js';
 import { openPatternRecords } from './patternRecords.js';
 import { openRecords, ownersOf } from './records.js';
 
@@ -18,6 +19,14 @@ const indexesOf = (owner) =>
   openRecords({ kind: INDEX, owner, isValid: (entries) => entries.every(isEntry) });
 
 const pagesOf = (owner) => openRecords({ kind: PAGE, owner, isValid: isPage });
+
+function entryFor(pattern, entries) {
+  const wanted = entries.length > 0 && fingerprint(pattern);
+  const fitting = entries.filter((entry) => entry.fingerprint === wanted);
+  // After a step that left the beads alone, both entries of an unfinished save fit.
+  const isExact = ({ fields = {} }) => changedFields(fields, pattern).length === 0;
+  return fitting.find(isExact) ?? fitting[0];
+}
 
 /**
  * A save is `prepare`, then the pattern's own write, then `settle`. In between, the index lists
@@ -38,8 +47,7 @@ export function openHistoryRecords(owner, patternId) {
         indexes.read(patternId),
         pages.keys(`${patternId}/`),
       ]);
-      const wanted = entries.length > 0 && fingerprint(pattern);
-      const entry = entries.find((candidate) => candidate.fingerprint === wanted);
+      const entry = entryFor(pattern, entries);
       const found = new Map(await pages.readMany(entry?.pageKeys ?? []));
       if (found.size !== entry?.pageKeys.length) {
         await pages.remove(keys);
@@ -62,6 +70,7 @@ export function openHistoryRecords(owner, patternId) {
       for (const [key, page] of fresh) keyOfPage.set(page, key);
       prepared = {
         fingerprint: fingerprint(pattern),
+        fields: editedFieldsOf(pattern),
         position: history.position,
         pageKeys: history.pages.map((page) => keyOfPage.get(page)),
         files: filesInHistory(history),
@@ -91,6 +100,21 @@ export async function filesInStoredHistories() {
     }
   }
   return files;
+}
+
+/** Lets the histories of patterns that went from one owner to another follow them. */
+export async function handOverHistories(from, to) {
+  const ids = from === to ? [] : await indexesOf(from).keys();
+  if (ids.length === 0) return;
+  const [left, arrived] = await Promise.all([from, to].map(storedPatternIds));
+  const moved = ids.filter((id) => arrived.has(id) && !left.has(id));
+  for (const [id, entries] of await indexesOf(from).readMany(moved)) {
+    const pages = await pagesOf(from).readAll(`${id}/`);
+    await pagesOf(to).writeMany(pages);
+    await indexesOf(to).write(id, entries);
+    await pagesOf(from).remove(pages.map(([key]) => key));
+    await indexesOf(from).remove([id]);
+  }
 }
 
 export async function removeHistoriesOfDeletedPatterns() {

@@ -1,17 +1,21 @@
 // Keeps a session and the stored pattern in step: saves edits, and takes up changes made elsewhere.
 import { EMPTY_HISTORY, trimHistory } from '../../../core/history/history.js';
-import { changedFields } from '../../../core/history/steps.js';
-import { packCells } from '../../../core/pattern/packCells.js';
+import { changedFields, editedFieldsOf } from '../../../core/history/steps.js';
+import { packCells, packCellsInSteps } from '../../../core/pattern/packCells.js';
 import { createQueue } from '../../services/createQueue.js';
+import { runInSlices } from '../../services/runInSlices.js';
 import { flushPatterns, openPattern, updatePattern, usePatterns } from '../patternStore.js';
 
 const AUTOSAVE_MS = 5000;
+// Leaves most of each frame to the stroke under way.
+const SLICE_MS = 3;
 
-const pick = (pattern, fields) =>
-  Object.fromEntries(fields.map((field) => [field, pattern[field]]));
-
-const haveSameCells = (a, b) =>
-  a.cells.length === b.cells.length && a.cells.every((cell, i) => cell === b.cells[i]);
+function haveSameCells({ cells: a }, { cells: b }) {
+  const { length } = a;
+  let i = 0;
+  while (i < length && a[i] === b[i]) i++;
+  return i === length && i === b.length;
+}
 
 const succeeds = (work) => work.then(() => true).catch(() => false);
 
@@ -25,10 +29,15 @@ export function startAutosave(session, record, historyRecords) {
   let isOwnUpdate = false;
   let isStopped = false;
   let timer = null;
+  let stopPacking;
 
-  function savePattern(pattern) {
-    const changes = pick(pattern, changedFields(savedPattern, pattern));
-    if (!haveSameCells(savedPattern, pattern)) changes.packedCells = packCells(pattern.cells);
+  const takeSnapshot = () => ({ ...store.getState(), patternBefore: savedPattern });
+
+  function savePattern({ pattern, packedCells }) {
+    const changes = editedFieldsOf(pattern, changedFields(savedPattern, pattern));
+    if (!haveSameCells(savedPattern, pattern)) {
+      changes.packedCells = packedCells ?? packCells(pattern.cells);
+    }
     savedPattern = pattern;
     const isDeleted = !usePatterns.getState().patterns[id];
     if (isDeleted || Object.keys(changes).length === 0) return flushPatterns();
@@ -38,17 +47,17 @@ export function startAutosave(session, record, historyRecords) {
     return written;
   }
 
-  async function write() {
+  async function write(snapshot = takeSnapshot()) {
     clearTimeout(timer);
     timer = null;
-    const { pattern, history, saveState } = store.getState();
-    if (saveState === 'saved' && history === savedHistory) return;
-    const patternBefore = savedPattern;
+    stopPacking?.();
+    if (store.getState().saveState === 'saved' && store.getState().history === savedHistory) return;
+    const { pattern, history, patternBefore } = snapshot;
     // The beads matter more than their history, so they are saved even where it cannot be.
     const isPrepared = await succeeds(historyRecords.prepare(pattern, history));
     // The stored pattern changed meanwhile, so what was just prepared is stale.
     if (savedPattern !== patternBefore) return write();
-    const isStored = await savePattern(pattern);
+    const isStored = await savePattern(snapshot);
     if (isPrepared && isStored && (await succeeds(historyRecords.settle()))) savedHistory = history;
     const hasMovedOn = store.getState().history !== history;
     if (!isStored) store.setState({ saveState: 'failed' });
@@ -56,20 +65,20 @@ export function startAutosave(session, record, historyRecords) {
     if (store.getState().history !== savedHistory) saveSoon();
   }
 
-  const save = () => inTurn(write);
+  // In one go, since a phone stops an app's timers when it goes to the background.
+  const save = () => inTurn(() => write());
 
-  // Packing a large board takes a frame or two, which would show in the middle of a stroke.
-  function saveBetweenStrokes() {
-    if (!session.isDrawing()) return save();
-    const stopWaiting = session.subscribeToDrawing(() => {
-      if (session.isDrawing()) return;
-      stopWaiting();
-      timer = setTimeout(save);
+  function saveUnnoticed() {
+    const snapshot = takeSnapshot();
+    stopPacking = runInSlices(packCellsInSteps(snapshot.pattern.cells), {
+      sliceMs: SLICE_MS,
+      onResult: (packedCells) => inTurn(() => write({ ...snapshot, packedCells })),
+      onError: save,
     });
   }
 
   function saveSoon() {
-    if (!isStopped) timer ??= setTimeout(saveBetweenStrokes, AUTOSAVE_MS);
+    if (!isStopped) timer ??= setTimeout(saveUnnoticed, AUTOSAVE_MS);
   }
 
   function followSession(state, previous) {
@@ -93,7 +102,7 @@ export function startAutosave(session, record, historyRecords) {
       haveSameCells(arrived, savedPattern);
     const { pattern, history } = store.getState();
     savedPattern = arrived;
-    if (keepsBeads) session.reload({ ...pattern, ...pick(arrived, fields) }, history);
+    if (keepsBeads) session.reload({ ...pattern, ...editedFieldsOf(arrived, fields) }, history);
     else session.reload(arrived, EMPTY_HISTORY);
   }
 
@@ -104,7 +113,7 @@ export function startAutosave(session, record, historyRecords) {
     save,
 
     /** Hands the beads to the pattern store in this very tick, without waiting for the history. */
-    savePatternAtOnce: () => savePattern(store.getState().pattern),
+    savePatternAtOnce: () => savePattern(store.getState()),
 
     stop() {
       isStopped = true;
