@@ -1,16 +1,18 @@
-// Recolors the patch under the finger: all pegs of one color that are joined along their sides.
+// Recolors or empties the patch under the finger: all pegs of one color joined along their sides.
 import { floodFill } from '../pattern/floodFill.js';
+import { EMPTY } from '../pattern/limits.js';
 
 export const fill = {
-  options: ['symmetry'],
+  options: ['erases', 'symmetry'],
   usesColor: true,
   actsOnLift: true,
   begin:
-    (draft, { color }) =>
+    (draft, { color, erases }) =>
     (peg) => {
       if (!draft.holds(peg)) return;
+      const bead = erases ? EMPTY : color;
       for (const { x, y } of draft.reflections(peg)) {
-        draft.rewrite((cells) => floodFill(cells, draft.width, y * draft.width + x, color));
+        draft.rewrite((cells) => floodFill(cells, draft.width, y * draft.width + x, bead));
       }
     },
 };

@@ -109,6 +109,15 @@ describe('fill and replace', () => {
     );
   });
 
+  test('an erasing fill empties a background, and keeps its color inside the figure', () => {
+    const panda = fromSketch('1121', '1212', '1121');
+    expect(sketchOf('fill', panda, path('0,0'), { erases: true })).toEqual([
+      '..21',
+      '.212',
+      '..21',
+    ]);
+  });
+
   test('a fill covers what a peg-by-peg search covers', () => {
     fc.assert(
       fc.property(anyPattern, fc.nat(), (pattern, seed) => {

@@ -7,9 +7,16 @@ import { memoryFiles, memoryStorage } from '../../test/support/memoryDevice.js';
 import { anyPattern, fromSketch, patternOf, toSketch } from '../../test/support/sketch.js';
 import { device, provideDevice } from '../services/device.js';
 import { sweepPictures } from '../services/pictures/keptPictures.js';
+import { takeOverPatterns } from '../services/sync/takeOverPatterns.js';
 import { getOpenPattern, hasUnsavedEdits, openEditor, subscribeToEdits } from './editorStore.js';
 import { LOCAL_OWNER, switchOwner } from './ownerStore.js';
-import { createPattern, deletePattern, openPattern, updatePattern } from './patternStore.js';
+import {
+  createPattern,
+  deletePattern,
+  openPattern,
+  patternShelfOf,
+  updatePattern,
+} from './patternStore.js';
 
 /** Starts the app again on a copy of what storage held, as after a kill. */
 async function restart(values = new Map(device.storage.values)) {
@@ -41,6 +48,19 @@ function travelAll(session, direction) {
   const visited = [contentOf(session)];
   while (session[direction]()) visited.push(contentOf(session));
   return visited;
+}
+
+async function storageAfterEachWrite(work) {
+  const { values } = device.storage;
+  const moments = [];
+  for (const method of ['set', 'delete']) {
+    values[method] = (...entry) => {
+      Map.prototype[method].apply(values, entry);
+      moments.push(new Map(values));
+    };
+  }
+  await work();
+  return [...moments];
 }
 
 beforeEach(() => {
@@ -163,6 +183,16 @@ describe('the session', () => {
     expect(entries).toEqual(['2×1', '3×3', '1×1']);
   });
 
+  test('a fill erases only until a color is chosen', async () => {
+    const session = await openNew(fromSketch('2232'));
+    session.chooseTool('fill');
+    session.store.setState({ erases: true });
+    tap(session, 0);
+    session.chooseColor(1);
+    tap(session, 3);
+    expect(onShow(session)).toBe('..31');
+  });
+
   test('the eyedropper hands back to the last drawing tool', async () => {
     const session = await openNew(fromSketch('2...'));
     ['fill', 'eraser', 'eyedropper'].forEach(session.chooseTool);
@@ -178,19 +208,40 @@ describe('autosave', () => {
     await jest.advanceTimersByTimeAsync(4900);
     tap(session, 1);
     expect([stored(session), stateOf(session).saveState]).toEqual(['.... ....', 'saving']);
-    await jest.advanceTimersByTimeAsync(100);
+    await jest.advanceTimersByTimeAsync(101);
     expect([stored(session), stateOf(session).saveState]).toEqual(['11.. ....', 'saved']);
   });
 
-  test('that falls due during a stroke runs as the finger lifts', async () => {
+  test('that falls due during a stroke leaves that stroke out, and lets it go on', async () => {
     const session = await openNew();
     tap(session, 0);
     session.startStroke({ x: 2, y: 0 });
-    await jest.advanceTimersByTimeAsync(6000);
+    await jest.advanceTimersByTimeAsync(5001);
+    expect(stored(session)).toBe('1... ....');
+    session.moveStroke({ x: 3, y: 0 });
     session.endStroke();
-    session.startStroke({ x: 3, y: 1 });
-    await jest.advanceTimersByTimeAsync(1);
-    expect(stored(session)).toBe('1.1. ....');
+    await jest.advanceTimersByTimeAsync(5001);
+    expect(stored(session)).toBe('1.11 ....');
+  });
+
+  function tapAndClose(session) {
+    tap(session, 1);
+    return session.close();
+  }
+
+  test.each([
+    ['a stroke', (session) => tap(session, 1), '11.. ....'],
+    ['a stroke and a close', tapAndClose, '11.. ....'],
+    ['an undo', (session) => session.undo(), '.... ....'],
+    ['sync', ({ id }) => updatePattern(id, { cells: new Uint16Array(8).fill(3) }), '3333 3333'],
+  ])('that is overtaken by %s ends on the newest beads', async (_name, overtake, beads) => {
+    const session = await openNew();
+    tap(session, 0);
+    await jest.advanceTimersByTimeAsync(5000);
+    expect(stored(session)).toBe('.... ....');
+    await overtake(session);
+    await jest.advanceTimersByTimeAsync(5010);
+    expect([stored(session), stateOf(session).saveState]).toEqual([beads, 'saved']);
   });
 
   test('does not date a pattern that ends as it began', async () => {
@@ -208,20 +259,11 @@ describe('autosave', () => {
     tap(session, 0);
     tap(session, 1);
     await session.save();
-    const { values } = device.storage;
-    const moments = [];
-    for (const method of ['set', 'delete']) {
-      values[method] = (...entry) => {
-        Map.prototype[method].apply(values, entry);
-        moments.push(new Map(values));
-      };
-    }
     session.undo();
     tap(session, 3);
-    await session.save();
 
     const found = new Set();
-    for (const moment of [...moments]) {
+    for (const moment of await storageAfterEachWrite(session.save)) {
       await restart(moment);
       const reopened = await openEditor(session.id);
       const trail = [onShow(reopened)];
@@ -232,14 +274,29 @@ describe('autosave', () => {
     expect([...found]).toEqual(['11.. ....', '1..1 ....']);
   });
 
+  test('so does a kill while saving a step that leaves the beads alone', async () => {
+    const session = await openNew();
+    tap(session, 0);
+    await session.save();
+    session.edit('underlay', (pattern) => ({ ...pattern, underlay: { file: 'picture-a' } }));
+
+    const found = new Set();
+    for (const moment of await storageAfterEachWrite(session.save)) {
+      await restart(moment);
+      const { pattern, history } = stateOf(await openEditor(session.id));
+      found.add(`${pattern.underlay?.file} at step ${history.position}`);
+    }
+    expect([...found]).toEqual(['undefined at step 1', 'picture-a at step 2']);
+  });
+
   test('a full disk is shown, and nothing is lost once there is room', async () => {
     const session = await openNew();
     device.storage.failWrites = true;
     tap(session, 0);
-    await jest.advanceTimersByTimeAsync(5000);
+    await jest.advanceTimersByTimeAsync(5001);
     expect(stateOf(session).saveState).toBe('failed');
     device.storage.failWrites = false;
-    await jest.advanceTimersByTimeAsync(5000);
+    await jest.advanceTimersByTimeAsync(5001);
     expect(stateOf(session).saveState).toBe('saved');
     await restart();
     const reopened = await openEditor(session.id);
@@ -255,6 +312,25 @@ describe('autosave', () => {
     await switchOwner(LOCAL_OWNER);
     const reopened = await openEditor(session.id);
     expect([onShow(reopened), reopened.undo()]).toEqual(['1... ....', true]);
+  });
+});
+
+describe('a pattern uploaded to an account keeps its undo', () => {
+  const signIn = () => switchOwner('ann');
+  const upload = async () =>
+    takeOverPatterns(await patternShelfOf('ann'), await patternShelfOf(LOCAL_OWNER));
+
+  test.each([
+    ['while signing in', [upload, signIn]],
+    ['later', [signIn, upload]],
+  ])('%s', async (_when, steps) => {
+    const session = await openNew();
+    tap(session, 0);
+    await session.save();
+    for (const step of steps) await step();
+    const reopened = await openEditor(session.id);
+    expect([onShow(reopened), reopened.undo()]).toEqual(['1... ....', true]);
+    expect(historyKeys().filter((key) => key.startsWith(LOCAL_OWNER))).toEqual([]);
   });
 });
 

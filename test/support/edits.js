@@ -49,6 +49,7 @@ const anyStroke = fc.record({
   shade: fc.nat(),
   size: oneOf(...NIB_SIZES),
   filled: fc.boolean(),
+  erases: fc.boolean(),
   symmetry: oneOf(...SYMMETRIES),
 });
 

@@ -33,6 +33,7 @@ function startingState(pattern, history) {
     color: startingColor(pattern, legend),
     sizes: { pencil: 1, eraser: 1, line: 1, trace: 3 },
     filled: false,
+    erases: false,
     symmetry: 'none',
     traceColors: 'palette',
     selection: null,
@@ -83,7 +84,7 @@ export function createSession(firstPattern, firstHistory) {
     announce();
   }
 
-  function travel(direction) {
+  function travel(direction, { byFingers = false } = {}) {
     const { pattern, history, legend } = getState();
     const counts = countsOf(legend);
     const isUndo = direction === 'undo';
@@ -92,14 +93,15 @@ export function createSession(firstPattern, firstHistory) {
     const step = stepAt(history, Math.min(position, history.position));
     show((isUndo ? undoStep : redoStep)(pattern, step, counts), counts, {
       history: { ...history, position },
-      lastTravel: { direction, name: stepName(step) },
+      lastTravel: { direction, name: stepName(step), byFingers },
     });
     return true;
   }
 
   function beginGesture(toolId, peg, beadFromUnderlay) {
-    const { pattern, shown, sizes, color, filled, symmetry, selection } = getState();
-    const settings = { size: sizes[toolId], color, filled, symmetry, selection, beadFromUnderlay };
+    const { pattern, shown, sizes, color, filled, erases, symmetry, selection } = getState();
+    const size = sizes[toolId];
+    const settings = { size, color, filled, erases, symmetry, selection, beadFromUnderlay };
     return new Gesture(toolId, { pattern, cells: shown.cells, settings, origin: peg });
   }
 
@@ -107,7 +109,7 @@ export function createSession(firstPattern, firstHistory) {
 
   function chooseTool(toolId) {
     showSelection(toolId === 'select' ? getState().selection : null);
-    setState({ toolId, ...(TOOLS[toolId].usesColor && { colorToolId: toolId }) });
+    setState({ toolId, erases: false, ...(TOOLS[toolId].usesColor && { colorToolId: toolId }) });
   }
 
   function chooseColor(color) {
@@ -121,8 +123,8 @@ export function createSession(firstPattern, firstHistory) {
     chooseTool,
     chooseColor,
     cancelStroke,
-    undo: () => travel('undo'),
-    redo: () => travel('redo'),
+    undo: (how) => travel('undo', how),
+    redo: (how) => travel('redo', how),
     isDrawing: () => gesture !== null,
 
     /** Hears `{pattern, selection, extent}` on every change, each move of a finger included. */

@@ -10,6 +10,7 @@ import { BeadCanvas } from '../../../components/BeadCanvas/index.js';
 import { Text } from '../../../components/Text.js';
 import { startTranslations } from '../../../locales/index.js';
 import { device, provideDevice } from '../../../services/device.js';
+import { uploadLocalWork } from '../../../stores/localWork.js';
 import { LOCAL_OWNER, switchOwner } from '../../../stores/ownerStore.js';
 import { createPattern, deletePattern, openPattern } from '../../../stores/patternStore.js';
 import { EditorScreen } from './index.js';
@@ -81,5 +82,21 @@ test('a failed save is shown, and can be tried again', async () => {
 test('a pattern that is deleted elsewhere says so', async () => {
   const patternId = await openAndPlaceOneBead();
   await act(() => deletePattern(patternId));
-  expect(screen.getByText('This pattern is no longer on this device.')).toBeOnTheScreen();
+  expect(await screen.findByText('This pattern is no longer on this device.')).toBeOnTheScreen();
+});
+
+test('a pattern left behind at sign-in is not called lost, and opens once uploaded', async () => {
+  await openAndPlaceOneBead();
+  await act(() => switchOwner('ann'));
+  expect(await screen.findByText('Your pattern is safe')).toBeOnTheScreen();
+  await act(() => uploadLocalWork('ann'));
+  expect(await screen.findByRole('button', { name: 'Undo' })).toBeEnabled();
+});
+
+test('an undo by two fingers says how to take it back', async () => {
+  await openAndPlaceOneBead();
+  await act(async () => screen.UNSAFE_getByType(BeadCanvas).props.onTwoFingerTap());
+  await act(() => jest.advanceTimersByTimeAsync(3000));
+  expect(screen.getByText('Undone: Pencil')).toBeOnTheScreen();
+  expect(screen.getByText(/Tap with three/)).toBeOnTheScreen();
 });

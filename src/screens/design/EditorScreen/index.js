@@ -1,10 +1,10 @@
 // The editor: opens a pattern's session, and shows the workspace once it is ready.
 import { useTranslation } from 'react-i18next';
-import { Problem } from '../../../../core/Problem.js';
 import { Screen } from '../../../components/Screen.js';
 import { ErrorState, LoadingState } from '../../../components/States.js';
 import { useOwner } from '../../../stores/ownerStore.js';
 import { usePatterns } from '../../../stores/patternStore.js';
+import { AbsentPattern } from './components/AbsentPattern.js';
 import { Workspace } from './components/Workspace.js';
 import { EditorContext } from './editorContext.js';
 import { useOpenEditor } from './useOpenEditor.js';
@@ -33,7 +33,7 @@ export function EditorScreen({ route }) {
   if (title === undefined) {
     return (
       <Screen title={t('editor.title')}>
-        <ErrorState error={new Problem('patterns.missing')} />
+        <AbsentPattern patternId={patternId} owner={owner} />
       </Screen>
     );
   }

@@ -23,6 +23,9 @@ export function Legend() {
   const palette = useEditorPalette();
   const chosen = useEditorState((state) => state.color);
   const isBlank = useEditorState((state) => state.legend.length === 0);
+  const hint = useEditorState(({ toolId }) =>
+    toolId === 'trace' ? 'editor.firstTraceHint' : 'editor.firstHint',
+  );
   const paletteSheet = useSheet();
   const [menu, setMenu] = useState(null);
   const openMenu = useCallback((color) => setMenu({ color, visible: true }), []);
@@ -47,7 +50,7 @@ export function Legend() {
           numberOfLines={4}
           style={isWide ? styles.hintBeside : styles.hintBelow}
         >
-          {t('editor.firstHint')}
+          {t(hint)}
         </Text>
       )}
       <PaletteSheet

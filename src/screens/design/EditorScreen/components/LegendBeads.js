@@ -27,6 +27,10 @@ function listedColors({ legend, color, pattern }) {
   return [...indexes].map((index) => colorAt(palette, index));
 }
 
+/** The color that a touch would lay now, if any. */
+const colorInHand = ({ color, toolId, colorToolId, erases }) =>
+  toolId === colorToolId && !erases ? color : null;
+
 // Each bead follows its own count, so that a stroke does not render the whole list.
 const LegendBead = memo(function LegendBead({ color, width, onMenu }) {
   const { t } = useTranslation();
@@ -36,9 +40,7 @@ const LegendBead = memo(function LegendBead({ color, width, onMenu }) {
   const count = useEditorState(
     ({ legend }) => legend.find((entry) => entry.index === index)?.count ?? 0,
   );
-  const selected = useEditorState(
-    (state) => state.color === index && state.toolId === state.colorToolId,
-  );
+  const selected = useEditorState((state) => colorInHand(state) === index);
   const openMenu = count > 0 ? () => onMenu(color) : undefined;
   const offersMenu = selected && openMenu;
   return (
@@ -63,9 +65,8 @@ export const LegendBeads = memo(function LegendBeads({ onMenu }) {
   const list = useRef(null);
   const inView = useRef({ start: 0, width: Infinity });
   const colors = useEditorState(useShallow(listedColors));
-  const chosenPlace = useEditorState(({ color }) =>
-    colors.findIndex(({ index }) => index === color),
-  );
+  const chosen = useEditorState(colorInHand);
+  const chosenPlace = colors.findIndex(({ index }) => index === chosen);
 
   const revealChosen = useCallback(() => {
     const { start, width } = inView.current;

@@ -7,7 +7,7 @@ import { ChoiceSheet } from '../../../../components/overlays/ChoiceSheet.js';
 import { useSheet } from '../../../../hooks/useSheet.js';
 import { makeStyles, radius } from '../../../../theme/index.js';
 import { useEditor, useEditorState } from '../editorContext.js';
-import { SYMMETRY_ICONS } from '../icons.js';
+import { SYMMETRY_ICONS, TOOL_ICONS } from '../icons.js';
 
 function ChoiceChip({ label, icon, selected, ...choice }) {
   const sheet = useSheet();
@@ -70,19 +70,23 @@ function SymmetryChip() {
   );
 }
 
-function FilledChip({ toolId }) {
+function SwitchChip({ setting, icon }) {
   const { t } = useTranslation();
   const { store } = useEditor();
-  const filled = useEditorState((state) => state.filled);
+  const isOn = useEditorState((state) => state[setting]);
   return (
     <Chip
-      label={t('editor.filled')}
-      icon={`mci:${toolId}`}
-      selected={filled}
-      onPress={() => store.setState({ filled: !filled })}
+      label={t(`editor.${setting}`)}
+      icon={icon}
+      selected={isOn}
+      onPress={() => store.setState({ [setting]: !isOn })}
     />
   );
 }
+
+const FilledChip = ({ toolId }) => <SwitchChip setting="filled" icon={`mci:${toolId}`} />;
+
+const ErasesChip = () => <SwitchChip setting="erases" icon={TOOL_ICONS.eraser} />;
 
 function TraceColorsChip() {
   const { t } = useTranslation();
@@ -112,6 +116,7 @@ export const OPTION_CHIPS = {
   size: SizeChip,
   symmetry: SymmetryChip,
   filled: FilledChip,
+  erases: ErasesChip,
   traceColors: TraceColorsChip,
 };
 

@@ -73,8 +73,8 @@ export function Stage({ pattern, underlay, showsLoose, onHideLoose }) {
         onStrokeEnd={editor.endStroke}
         onStrokeCancel={editor.cancelStroke}
         onLongPress={LONG_PRESS_TOOLS.includes(toolId) ? pickColor : undefined}
-        onTwoFingerTap={() => editor.undo() && feelPick()}
-        onThreeFingerTap={() => editor.redo() && feelPick()}
+        onTwoFingerTap={() => editor.undo({ byFingers: true }) && feelPick()}
+        onThreeFingerTap={() => editor.redo({ byFingers: true }) && feelPick()}
         {...underlay.canvasProps}
       />
       <TravelNotice />

@@ -8,6 +8,8 @@ import { makeStyles, radius, space } from '../../../../theme/index.js';
 import { useEditorState } from '../editorContext.js';
 
 const SHOWN_MS = 1200;
+// A tap of the fingers may have been an accident, so it is explained.
+const EXPLAINED_MS = 4000;
 
 export function TravelNotice() {
   const styles = useStyles();
@@ -16,7 +18,7 @@ export function TravelNotice() {
   const [expired, setExpired] = useState(travel);
 
   useEffect(() => {
-    const timer = setTimeout(() => setExpired(travel), SHOWN_MS);
+    const timer = setTimeout(() => setExpired(travel), travel?.byFingers ? EXPLAINED_MS : SHOWN_MS);
     return () => clearTimeout(timer);
   }, [travel]);
 
@@ -26,6 +28,11 @@ export function TravelNotice() {
       <Text variant="tag" tone="onOverlay" aria-live="polite">
         {t(`editor.travelled.${travel.direction}`, { name: t(`editor.names.${travel.name}`) })}
       </Text>
+      {travel.byFingers && (
+        <Text variant="note" tone="onOverlay" align="center">
+          {t(`editor.travelledByFingers.${travel.direction}`)}
+        </Text>
+      )}
     </View>
   );
 }
@@ -35,9 +42,11 @@ const useStyles = makeStyles((theme) => ({
     position: 'absolute',
     bottom: BAR_ROOM,
     alignSelf: 'center',
+    alignItems: 'center',
+    maxWidth: '90%',
     paddingHorizontal: space.md,
     paddingVertical: 6,
-    borderRadius: radius.round,
+    borderRadius: radius.field,
     backgroundColor: theme.overlay,
     pointerEvents: 'none',
   },
