@@ -6,7 +6,7 @@ export const CLEAR = -1;
 
 // A peg is read at 5 × 5 points, so it costs the same whatever the picture's size.
 const SIDE = 5;
-// These are read first: one in each row and column, and together they span 13 of the 25.
+// Read first, from the middle: one in each row and column. Together they span 13 of the 25.
 const PROBES = [12, 3, 5, 19, 21];
 const POINTS = [...new Set([...PROBES, ...Array(SIDE * SIDE).keys()])].map((point) => ({
   x: ((point % SIDE) + 0.5) / SIDE,
@@ -15,6 +15,8 @@ const POINTS = [...new Set([...PROBES, ...Array(SIDE * SIDE).keys()])].map((poin
 const OPAQUE = 255;
 // Two points show the same color when their channels differ by no more than this in all.
 const SAME_COLOR = 48;
+// So many points of exactly one color are flat art, and no photo.
+const FLAT_POINTS = 4;
 
 /** The mean of the points that lie within `reach` of the pixel at `near`, and their weight. */
 function meanNear(data, offsets, count, near, reach) {
@@ -59,7 +61,8 @@ function leadingPoint(data, offsets, count) {
 /**
  * Returns `(x, y) => 0xRRGGBB`, or CLEAR where the picture covers less than half of the peg.
  * A color that fills most of the peg wins outright, so that a traced edge has no rim of blended
- * beads. Otherwise the peg is averaged. `pixels.data` is unpremultiplied RGBA.
+ * beads. Where flat colors meet, the one in the middle wins. Otherwise the peg is averaged.
+ * `pixels.data` is unpremultiplied RGBA.
  */
 export function createColorReader(underlay, { data, width, height }) {
   const radians = (underlay.rotation * Math.PI) / 180;
@@ -102,6 +105,8 @@ export function createColorReader(underlay, { data, width, height }) {
     const leader = leadingPoint(data, offsets, count);
     const leading = meanNear(data, offsets, count, leader, SAME_COLOR);
     if (leading.weight > cover / 2) return leading.rgb;
+    const middle = meanNear(data, offsets, count, offsets[0], 0);
+    if (middle.weight >= FLAT_POINTS * OPAQUE) return middle.rgb;
     return meanNear(data, offsets, count, leader, Infinity).rgb;
   };
 }

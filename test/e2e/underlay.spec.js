@@ -210,10 +210,12 @@ test('underlay: a pattern from a photo has that photo ready, aligned and hidden'
   // Any square board can be read as 20 × 20.
   const board = await findBoard(page, { width: 20, height: 20 });
   expect(await pictureOn(board, 1)).not.toBe(FILLED);
+  await tap(page, 'Show picture');
   await slideToFull(page, board);
   await expectPicture(board, FILLED, 1);
   await board.fingers.up();
   await expect(button(page, 'Trace')).toBeVisible();
+  await tap(page, 'Undo');
   await tap(page, 'Undo');
   await expect(button(page, 'Show picture')).toBeVisible();
   await expect(button(page, 'Redo')).toBeEnabled();

@@ -10,7 +10,7 @@ export function OpacitySlider({ underlay: { value, preview, change } }) {
   const { t } = useTranslation();
   const [sliding, setSliding] = useState(null);
   const isHeld = useRef(false);
-  const withOpacity = (opacity) => ({ ...value, opacity: Math.round(opacity), visible: true });
+  const withOpacity = (opacity) => ({ ...value, opacity: Math.round(opacity) });
 
   function release(opacity) {
     isHeld.current = false;
@@ -40,12 +40,7 @@ export function OpacitySlider({ underlay: { value, preview, change } }) {
         onRelease={release}
         style={styles.slider}
       />
-      <Text
-        variant="tag"
-        tone={value.visible ? 'text' : 'muted'}
-        align="right"
-        style={styles.percent}
-      >
+      <Text variant="tag" align="right" style={styles.percent}>
         {t('underlay.percent', { percent: sliding ?? value.opacity })}
       </Text>
     </>

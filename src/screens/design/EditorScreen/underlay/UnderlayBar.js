@@ -8,20 +8,16 @@ import { usePicturePicker } from '../../../../hooks/usePicturePicker.js';
 import { OpacitySlider } from './OpacitySlider.js';
 import { UnderlaySheet } from './UnderlaySheet.js';
 
-function Offer({ underlay: { missing, open }, busy }) {
+function Offer({ underlay: { value, missing, open, change }, busy }) {
   const { t } = useTranslation();
-  return (
+  const offer = (text, icon, onPress) => (
     <CanvasBar compact>
-      <Button
-        compact
-        variant="plain"
-        icon={missing ? 'alert-circle-outline' : 'image-outline'}
-        label={t(missing ? 'underlay.missing' : 'underlay.offer')}
-        busy={busy}
-        onPress={open}
-      />
+      <Button compact variant="plain" icon={icon} label={t(text)} busy={busy} onPress={onPress} />
     </CanvasBar>
   );
+  if (missing) return offer('underlay.missing', 'alert-circle-outline', open);
+  if (!value || busy) return offer('underlay.offer', 'image-outline', open);
+  return offer('underlay.show', 'eye-outline', () => change(revealUnderlay(value)));
 }
 
 function Controls({ underlay }) {
@@ -38,11 +34,9 @@ function Controls({ underlay }) {
         onPress={adjusting ? underlay.stopAdjusting : underlay.startAdjusting}
       />
       <IconButton
-        icon={value.visible ? 'eye-outline' : 'eye-off-outline'}
-        label={t(value.visible ? 'underlay.hide' : 'underlay.show')}
-        onPress={() =>
-          underlay.change(value.visible ? { ...value, visible: false } : revealUnderlay(value))
-        }
+        icon="eye-outline"
+        label={t('underlay.hide')}
+        onPress={() => underlay.change({ ...value, visible: false })}
       />
     </CanvasBar>
   );
@@ -50,10 +44,10 @@ function Controls({ underlay }) {
 
 export function UnderlayBar({ underlay }) {
   const picker = usePicturePicker(underlay.take);
-  const hasPicture = Boolean(underlay.value) && !underlay.missing && !picker.busy;
+  const isShown = underlay.value?.visible && !underlay.missing && !picker.busy;
   return (
     <>
-      {hasPicture ? (
+      {isShown ? (
         <Controls underlay={underlay} />
       ) : (
         <Offer underlay={underlay} busy={picker.busy} />
