@@ -94,6 +94,10 @@ test('build view: ticks outlive a restart, and an edit unticks only its own colo
   await tap(page, 'Next row');
   await tap(page, 'Tick off this colour');
   await expect(shownText(page, 'Every bead is placed. Time to iron!')).toBeVisible();
+  await tap(page, 'Deduct');
+  await expect(button(page, 'New inventory')).toBeVisible();
+  await tap(page, 'Back');
+  await button(page, 'Row by row').waitFor();
 
   await tap(page, 'Back');
   await page.getByLabel('Eraser', { exact: true }).tap();

@@ -1,4 +1,5 @@
 // The one large button: tick off what is lit, take a tick back, or go on to the next board.
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../../components/Banner.js';
 import { Button } from '../../../../components/Button.js';
@@ -7,6 +8,8 @@ import { useStyles } from '../styles.js';
 export function NextAction({ build }) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { patternId } = useRoute().params;
   const { step, ticked, isBoardDone, boardToDo } = build;
   const button = (label, icon, onPress, variant = 'filled') => (
     <Button style={styles.action} {...{ label, icon, variant, onPress }} />
@@ -22,5 +25,11 @@ export function NextAction({ build }) {
     const label = t('build.goToBoard', { number: boardToDo.number });
     return button(label, 'arrow-forward', () => build.openBoard(boardToDo));
   }
-  return <Banner tone="success" message={t('build.finished')} style={styles.action} />;
+  const action = {
+    label: t('inventory.check.deduct'),
+    onPress: () => navigation.navigate('CheckStock', { patternId }),
+  };
+  return (
+    <Banner tone="success" message={t('build.finished')} action={action} style={styles.action} />
+  );
 }
