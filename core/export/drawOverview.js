@@ -14,9 +14,11 @@ export function drawOverview(pen, pattern, parts, { x, y, cell, hairline }) {
   const palette = getPalette(pattern.paletteId);
   const { width, cells } = pattern;
   // Each cell runs a little under the next, or PDF viewers show white cracks between them.
-  pen.grid({ x, y, cell, columns: width, cells }, (own, index) =>
-    own.rect(0, 0, cell + hairline, cell + hairline, colorAt(palette, index)?.hex ?? INKS.emptyPeg),
-  );
+  pen.grid({ x, y, cell, columns: width, cells }, (own, index) => {
+    const color = colorAt(palette, index);
+    own.rect(0, 0, cell + hairline, cell + hairline, color?.hex ?? INKS.emptyPeg);
+    if (!color) own.dot(cell / 2, cell / 2, cell * 0.16, INKS.peg);
+  });
 
   // White beneath the red lines keeps them in sight on red beads.
   const edge = hairline * 3;

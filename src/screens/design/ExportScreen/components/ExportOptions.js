@@ -18,7 +18,8 @@ export function ExportOptions({ pattern, options, sheetCount, onChange }) {
   const { t } = useTranslation();
   const { format, paper, mirrored, inventoryId } = options;
   const isSplit = format === 'png' && sheetCount > 1;
-  const facts = { pegs: boardGrid(pattern).pegs, pitch: pegPitchMm(pattern), pictures: sheetCount };
+  const pitch = Math.round(pegPitchMm(pattern) * 10) / 10;
+  const facts = { pegs: boardGrid(pattern).pegs, pitch, pictures: sheetCount };
 
   return (
     <Card style={styles.card}>
