@@ -4,7 +4,7 @@ import { getPalette } from '../palettes/index.js';
 import { beadKey, getBead } from './beads.js';
 import { checkStock } from './checkStock.js';
 import { replay } from './ledger.js';
-import { rankSubstitutes } from './substitutes.js';
+import { coverShortfalls, rankSubstitutes } from './substitutes.js';
 
 const named = (paletteId, name) => getPalette(paletteId).colors.find((c) => c.name === name);
 const key = (paletteId, name) => beadKey(getPalette(paletteId), named(paletteId, name));
@@ -83,4 +83,29 @@ test('deducting logs exactly the shortfall that was shown', () => {
       expect(total('shortfall') - total('delta')).toBe(shown.needed);
     }),
   );
+});
+
+test('covering shortfalls uses only good matches with enough to spare, and makes nothing short', () => {
+  const palette = getPalette('mard-221');
+  const cells = Uint16Array.from({ length: 1200 }, (_, peg) => 1 + (peg % 60));
+  const pattern = { paletteId: palette.id, cells };
+  const anyStock = fc.array(fc.nat(45), { minLength: 60, maxLength: 60 });
+  let covered = 0;
+  const holds = (amounts) => {
+    const counts = Object.fromEntries(
+      amounts.map((count, place) => [beadKey(palette, palette.colors[place]), count]),
+    );
+    const before = checkStock(pattern, counts, { wastePercent: 0 }).rows;
+    const choices = coverShortfalls(before, counts);
+    const after = checkStock(pattern, counts, { wastePercent: 0, choices }).rows;
+    expect(after).toMatchObject(
+      before.map(({ index, shortfall }) => ({
+        isPoor: false,
+        shortfall: index in choices ? 0 : shortfall,
+      })),
+    );
+    covered += Object.keys(choices).length;
+  };
+  fc.assert(fc.property(anyStock, holds), { numRuns: 20 });
+  expect(covered).toBeGreaterThan(0);
 });

@@ -6,6 +6,10 @@ export const UNITS = ['count', 'grams'];
 export const MAX_COUNT = 10_000_000;
 export const DEFAULT_WASTE_PERCENT = 5;
 const MAX_WASTE_PERCENT = 100;
+const UNIT_MARKS = {
+  count: /(?:beads?|pcs|perlen?|cuentas?|[颗顆粒个個개])$/i,
+  grams: /(?:g|grams?|gramm|gramos?|[ｇ克])$/i,
+};
 
 export const isCount = (value) => Number.isInteger(value) && value >= 0 && value <= MAX_COUNT;
 
@@ -22,9 +26,10 @@ export const neededCount = (cells, wastePercent) =>
 /** The beads that a typed count or weight stands for. A weight is rounded down to whole beads. */
 export function readAmount(typed, { unit, palette, language, allowZero = false }) {
   const min = allowZero ? 0 : 1;
-  if (unit === 'count') return readNumber(typed, { language, min, max: MAX_COUNT });
+  const text = typed.trim().replace(UNIT_MARKS[unit], '');
+  if (unit === 'count') return readNumber(text, { language, min, max: MAX_COUNT });
   const max = milligramsOf(MAX_COUNT, palette) / 10;
-  const centigrams = readNumber(typed, { language, decimals: 2, min, max });
+  const centigrams = readNumber(text, { language, decimals: 2, min, max });
   const count = Math.floor((centigrams * 10) / palette.gramsPer1000);
   if (count < min) throw new Problem('inventory.lessThanABead');
   return count;

@@ -74,3 +74,12 @@ test('waste may be typed with its per cent sign', () => {
   expect(['8', '8 %', '８％'].map((typed) => readWastePercent(typed, 'en'))).toEqual([8, 8, 8]);
   expect(() => readWastePercent('101', 'en')).toThrow('common.tooLarge');
 });
+
+test('an amount may end in its own unit, and not in the other', () => {
+  const read = (typed, unit) =>
+    readAmount(typed, { unit, palette: { gramsPer1000: 60 }, language: 'en' });
+  expect([read('10 G ', 'grams'), read('１０克', 'grams'), read('166颗', 'count')]).toEqual([
+    166, 166, 166,
+  ]);
+  expect(() => read('10g', 'count')).toThrow('common.notANumber');
+});

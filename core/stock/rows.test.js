@@ -36,6 +36,8 @@ test.each([
   ['c01', ['MARD|2.6|C1', 'Artkal|2.6|C01', 'MARD|2.6|C10']],
   ['ＭＡＲＤ　ｃ０１', ['MARD|2.6|C1', 'MARD|2.6|C10']],
   ['red hama', ['Hama|5|H05']],
+  ['hama mini', ['Hama|2.5|H01']],
+  ['Hama Midi h1', ['Hama|5|H01']],
   ['优肯', ['Artkal|2.6|C01']],
   ['art', ['Artkal|2.6|C01']],
   ['zebra', []],

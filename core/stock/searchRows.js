@@ -2,7 +2,10 @@
 import { searchColors } from '../palettes/search.js';
 import { foldText } from '../text/foldText.js';
 
-const brandNames = ({ brand, brandZh }) => [brand, brandZh].filter(Boolean).map(foldText);
+const brandNames = ({ name, brand, brandZh }) =>
+  [name, brand, brandZh].filter(Boolean).map(foldText);
+
+const palettesOf = (rows) => [...new Set(rows.map((row) => row.bead.palette))];
 
 function withColor(rows, query) {
   const rowOf = new Map(rows.map((row) => [row.bead.color, row]));
@@ -10,8 +13,7 @@ function withColor(rows, query) {
 }
 
 function withBrand(rows, isMeant) {
-  const palettes = [...new Set(rows.map((row) => row.bead.palette))];
-  const meant = palettes.filter((palette) => brandNames(palette).some(isMeant));
+  const meant = palettesOf(rows).filter((palette) => brandNames(palette).some(isMeant));
   return rows.filter((row) => meant.includes(row.bead.palette));
 }
 
@@ -19,16 +21,15 @@ function withBrand(rows, isMeant) {
 export function searchRows(rows, query) {
   const words = foldText(query);
   if (!words) return rows;
-  const branded = withBrand(rows, (name) => words.includes(name));
-  const names = branded.length ? brandNames(branded[0].bead.palette) : [];
-  const rest = names.reduce((text, name) => text.replace(name, ''), words);
+  const branded = [...new Set(palettesOf(rows).flatMap(brandNames))]
+    .filter((name) => words.includes(name))
+    .flatMap((name) =>
+      withColor(
+        withBrand(rows, (own) => own === name),
+        words.replace(name, ''),
+      ),
+    );
   // One letter is the start of a code, such as MARD's H series, and not of "Hama".
   const startsBrand = (name) => !/^[a-z]$/.test(words) && name.startsWith(words);
-  return [
-    ...new Set([
-      ...withColor(rows, words),
-      ...withColor(branded, rest),
-      ...withBrand(rows, startsBrand),
-    ]),
-  ];
+  return [...new Set([...withColor(rows, words), ...branded, ...withBrand(rows, startsBrand)])];
 }

@@ -55,3 +55,21 @@ export const rankSubstitutes = (wanted, counts) =>
       isPoor: isPoorMatch(wanted, bead),
     }))
     .sort((a, b) => a.isPoor - b.isPoor || a.difference - b.difference);
+
+/** Choices that give each short row of a stock check the nearest good match with enough to spare. */
+export function coverShortfalls(rows, counts) {
+  const spare = { ...counts };
+  const take = ({ key }, beads) => (spare[key] = (spare[key] ?? 0) - beads);
+  for (const { bead, needed } of rows) take(bead, needed);
+  const choices = {};
+  for (const row of rows.filter(({ shortfall }) => shortfall)) {
+    if (spare[row.bead.key] >= 0) continue;
+    const enough = Object.entries(spare).filter(([, count]) => count >= row.needed);
+    const [nearest] = rankSubstitutes(row.wanted, Object.fromEntries(enough));
+    if (!nearest || nearest.isPoor) continue;
+    take(nearest.bead, row.needed);
+    take(row.bead, -row.needed);
+    choices[row.index] = nearest.bead.key;
+  }
+  return choices;
+}

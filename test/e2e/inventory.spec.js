@@ -130,6 +130,24 @@ test("another brand's bead stands in, and can be changed before deducting", asyn
   await expect(row(page, 'On hand 180')).toBeVisible();
 });
 
+test('an empty inventory asks for beads, and close colours in a kit cover what is short', async ({
+  page,
+}) => {
+  const { index } = getPalette('mard-221').colors.find(({ code }) => code === 'F4');
+  const cherry = { title: 'Cherry', cells: new Uint16Array(29 * 29).fill(index, 0, 50) };
+  await openApp(page, { patterns: [cherry] });
+  await openFromEditor(page, cherry, 'checkStock');
+  await tap(page, 'New inventory');
+  await tap(page, 'Create');
+  await tap(page, 'Add your first beads');
+  await choose(page, /kit/);
+  await field(page, /^3\./).fill('500 beads');
+  await tap(page, 'Add to inventory');
+  await expect(shownText(page, "You're short of 1 colour.")).toBeVisible();
+  await tap(page, 'Use close colours I have');
+  await expect(shownText(page, 'You have enough of every colour.')).toBeVisible();
+});
+
 test('a kit is added in one step, then searched, adjusted, flagged and shown in grams', async ({
   page,
 }) => {

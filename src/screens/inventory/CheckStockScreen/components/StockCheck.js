@@ -4,6 +4,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { checkStock } from '../../../../../core/stock/checkStock.js';
+import { coverShortfalls } from '../../../../../core/stock/substitutes.js';
 import { Button } from '../../../../components/Button.js';
 import { Card } from '../../../../components/Card.js';
 import { CardSlice, SliceList } from '../../../../components/CardSlice.js';
@@ -13,6 +14,7 @@ import { InventoryField } from '../../../../components/stock/InventoryField.js';
 import { WasteField } from '../../../../components/stock/WasteField.js';
 import { useSheet } from '../../../../hooks/useSheet.js';
 import { useStockSettings } from '../../../../stores/stockSettingsStore.js';
+import { showToast } from '../../../../stores/toastStore.js';
 import { GUTTER } from '../../../../theme/index.js';
 import { useDeduction } from '../useDeduction.js';
 import { NeedHeadings, NeedRow } from './NeedRow.js';
@@ -45,8 +47,14 @@ export function StockCheck({ header, pattern, inventory, onChooseInventory }) {
     setOpenIndex(row.index);
     substitutes.open();
   };
-  const chooseBead = (key) =>
-    setChoicesByInventory((all) => ({ ...all, [inventoryId]: { ...choices, [openIndex]: key } }));
+  const choose = (more) =>
+    setChoicesByInventory((all) => ({ ...all, [inventoryId]: { ...choices, ...more } }));
+  const cover = () => {
+    const found = coverShortfalls(result.rows, counts);
+    const count = Object.keys(found).length;
+    choose(found);
+    showToast(count ? t('inventory.check.covered', { count }) : t('inventory.check.noneClose'));
+  };
   const addStock = () => {
     const indexes = rows.filter((row) => row.shortfall).map((row) => row.index);
     navigation.navigate('AddStock', { inventoryId, paletteId: pattern.paletteId, indexes });
@@ -64,13 +72,22 @@ export function StockCheck({ header, pattern, inventory, onChooseInventory }) {
         />
         <WasteField />
       </Card>
-      <Verdict rows={rows} counts={counts} standing={standing} onOpenList={openList} />
+      <Verdict
+        rows={rows}
+        counts={counts}
+        standing={standing}
+        onOpenList={openList}
+        onCover={cover}
+      />
       <CardSlice isFirst>
         <NeedHeadings />
       </CardSlice>
     </View>
   );
-  const footer = (
+  const isEmpty = Object.keys(counts).length === 0;
+  const footer = isEmpty ? (
+    <Button variant="filled" icon="add" label={t('inventory.detail.addFirst')} onPress={addStock} />
+  ) : (
     <Button
       variant={standing ? 'outlined' : 'filled'}
       icon="remove-circle-outline"
@@ -102,7 +119,7 @@ export function StockCheck({ header, pattern, inventory, onChooseInventory }) {
         <SubstituteSheet
           row={openRow}
           counts={counts}
-          onChange={chooseBead}
+          onChange={(key) => choose({ [openIndex]: key })}
           {...substitutes.props}
         />
       )}

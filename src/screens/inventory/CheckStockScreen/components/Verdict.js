@@ -2,14 +2,11 @@
 import { useTranslation } from 'react-i18next';
 import { beadsOfSize } from '../../../../../core/stock/substitutes.js';
 import { Banner } from '../../../../components/Banner.js';
+import { Button } from '../../../../components/Button.js';
 import { Text } from '../../../../components/Text.js';
 import { useTakeBack } from '../../useTakeBack.js';
 
-function troubles(rows, counts, t) {
-  const { palette } = rows[0].wanted;
-  if (beadsOfSize(counts, palette).length === 0) {
-    return t('inventory.check.noneOfSize', { size: palette.beadSizeMm });
-  }
+function troubles(rows, t) {
   const short = rows.filter((row) => row.shortfall).length;
   const poor = rows.filter((row) => row.isPoor).length;
   const sentences = [
@@ -19,9 +16,11 @@ function troubles(rows, counts, t) {
   return sentences.filter(Boolean).join(' ');
 }
 
-export function Verdict({ rows, counts, standing, onOpenList }) {
+export function Verdict({ rows, counts, standing, onOpenList, onCover }) {
   const { t } = useTranslation();
   const takeBack = useTakeBack();
+  const { palette } = rows[0].wanted;
+  const hasSize = beadsOfSize(counts, palette).length > 0;
 
   function outcome() {
     if (standing) {
@@ -29,8 +28,12 @@ export function Verdict({ rows, counts, standing, onOpenList }) {
       const action = { label: t('inventory.takeBack.action'), onPress };
       return { tone: 'success', message: standing.description, action };
     }
-    const message = troubles(rows, counts, t);
     const action = { label: t('inventory.check.shoppingList'), onPress: onOpenList };
+    if (Object.keys(counts).length === 0)
+      return { message: t('inventory.detail.emptyMessage'), action };
+    const message = hasSize
+      ? troubles(rows, t)
+      : t('inventory.check.noneOfSize', { size: palette.beadSizeMm });
     return message
       ? { tone: 'warning', message, action }
       : { tone: 'success', message: t('inventory.check.enough') };
@@ -39,6 +42,14 @@ export function Verdict({ rows, counts, standing, onOpenList }) {
   return (
     <>
       <Banner {...outcome()} />
+      {hasSize && !standing && rows.some((row) => row.shortfall) && (
+        <Button
+          variant="soft"
+          icon="swap-horizontal"
+          label={t('inventory.check.cover')}
+          onPress={onCover}
+        />
+      )}
       <Text variant="note" tone="muted" align="center">
         {t(standing ? 'inventory.check.forAnother' : 'inventory.check.tapHint')}
       </Text>
