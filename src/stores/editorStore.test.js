@@ -170,6 +170,15 @@ describe('the session', () => {
     expect([onShow(session), stateOf(session).history.length]).toEqual(['222.', 1]);
   });
 
+  test('a finger that rests on the end of its own line goes on drawing', async () => {
+    const session = await openNew(fromSketch('1...'));
+    session.startStroke({ x: 0, y: 0 });
+    session.pickAt({ x: 0, y: 0 });
+    session.moveStroke({ x: 2, y: 0 });
+    session.endStroke();
+    expect(onShow(session)).toBe('111.');
+  });
+
   test('the legend keeps its order as the counts change', async () => {
     const session = await openNew(fromSketch('322..'));
     session.chooseColor(3);

@@ -152,11 +152,12 @@ export function createSession(firstPattern, firstHistory) {
       if (picked) chooseColor(picked);
     },
 
-    /** Picks the color at a peg in place of the stroke under way, if there is one to pick. */
+    /** Picks the color at a peg in place of the stroke under way, if there is another to pick. */
     pickAt(peg, beadFromUnderlay) {
       const { picked } = beginGesture('eyedropper', peg, beadFromUnderlay).finish();
-      if (picked) chooseColor(picked);
-      return Boolean(picked);
+      if (!picked || picked === getState().color) return false;
+      chooseColor(picked);
+      return true;
     },
 
     /** Makes `change(pattern)` one step, and says whether it changed anything. */
