@@ -13,11 +13,13 @@ import { cellsTexture, labelAtlas } from './textures.js';
 const CODES = { textSize: 0.44, fromScale: 16 };
 const NUMBERS = { textSize: 0.72, fromScale: 7 };
 
+// Only a development build fetches the file, and the board works without its numbers.
+export const loadLabelTypeface = () => loadTypeface(device.fonts.latin).catch(() => null);
+
 function useLabelTypeface() {
   const [typeface, setTypeface] = useState(() => loadedTypeface(device.fonts.latin));
   useEffect(() => {
-    // Only a development build fetches the file, and the board works without its numbers.
-    if (!typeface) loadTypeface(device.fonts.latin).then(setTypeface, () => {});
+    if (!typeface) loadLabelTypeface().then(setTypeface);
   }, [typeface]);
   return typeface;
 }

@@ -79,7 +79,7 @@ export const LegendBeads = memo(function LegendBeads({ onMenu }) {
   const placeInRow = (_, index) => ({ index, length: beadWidth, offset: index * beadWidth });
   const layout = isWide
     ? { numColumns: SIDE_COLUMNS, initialNumToRender: 5 }
-    : { horizontal: true, getItemLayout: placeInRow, style: styles.strip };
+    : { horizontal: true, initialNumToRender: 6, getItemLayout: placeInRow, style: styles.strip };
   return (
     <FlatList
       key={isWide}
@@ -89,7 +89,7 @@ export const LegendBeads = memo(function LegendBeads({ onMenu }) {
       data={colors}
       keyExtractor={(color) => color.code}
       renderItem={({ item }) => <LegendBead color={item} width={beadWidth} onMenu={onMenu} />}
-      windowSize={3}
+      windowSize={2}
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.beads}
       onLayout={({ nativeEvent }) => (inView.current.width = nativeEvent.layout.width)}
