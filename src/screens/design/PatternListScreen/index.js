@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { foldText } from '../../../../core/text/foldText.js';
 import { Banner } from '../../../components/Banner.js';
+import { useWarmCanvas } from '../../../components/BeadCanvas/useWarmCanvas.js';
 import { SearchField } from '../../../components/Field.js';
 import { IconButton } from '../../../components/IconButton.js';
 import { Logo } from '../../../components/Logo.js';
@@ -29,6 +30,7 @@ export function PatternListScreen({ navigation }) {
   const [chosen, setChosen] = useState(null);
   const menu = useSheet();
   const isSearching = query !== null;
+  useWarmCanvas();
 
   const matches = useMemo(() => {
     const words = foldText(query ?? '');
