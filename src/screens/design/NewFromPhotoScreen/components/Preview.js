@@ -19,7 +19,7 @@ import { PictureView } from './PictureView.js';
 import { Pill } from './Pill.js';
 
 // With smaller beads than this, the holes would wash the colors out.
-const SMALLEST_RING = 10;
+const SMALLEST_RING = 16;
 
 // A ground of white beads looks like empty pegs, so a beginner would not think to remove it.
 function hasPlainGround(result) {
