@@ -34,7 +34,7 @@ export function MeScreen({ navigation }) {
             {link('ban-outline', t('account.blockedPeople'), 'BlockedPeople')}
           </Section>
           <Section title={t('account.money')}>
-            {link('bag-check-outline', t('account.shopOrders'), 'ShopOrders')}
+            {link('cube-outline', t('account.shopOrders'), 'ShopOrders')}
             {link('wallet-outline', t('account.earnings'), 'Earnings')}
           </Section>
         </>

@@ -65,7 +65,7 @@ export function OrdersScreen({ navigation }) {
       actions={
         <>
           <IconButton
-            icon="bag-check-outline"
+            icon="cube-outline"
             label={t('account.shopOrders')}
             onPress={() => open('ShopOrders')}
           />

@@ -10,9 +10,9 @@ import { SignInPrompt } from '../../../components/SignInPrompt.js';
 import { EmptyState, ErrorState, LoadingState } from '../../../components/States.js';
 import { Text } from '../../../components/Text.js';
 import { usePattern } from '../../../hooks/usePattern.js';
+import { usePatternSummary } from '../../../hooks/usePatternFacts.js';
 import { shareApi } from '../../../services/api/shareApi.js';
 import { useUser } from '../../../stores/sessionStore.js';
-import { usePatternFacts } from '../usePatternFacts.js';
 import { CodeTicket } from './components/CodeTicket.js';
 import { SnapshotRow } from './components/SnapshotRow.js';
 
@@ -46,7 +46,7 @@ function Code({ pattern }) {
 function Sharing({ pattern, onMyCodes }) {
   const { t } = useTranslation();
   const user = useUser();
-  const facts = usePatternFacts(pattern);
+  const facts = usePatternSummary(pattern);
   return (
     <>
       <Card flush>

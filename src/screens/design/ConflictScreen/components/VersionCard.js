@@ -8,13 +8,13 @@ import { Card } from '../../../../components/Card.js';
 import { Row } from '../../../../components/Row.js';
 import { Text } from '../../../../components/Text.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
+import { usePatternSummary } from '../../../../hooks/usePatternFacts.js';
 import { space } from '../../../../theme/index.js';
-import { usePatternFacts } from '../../usePatternFacts.js';
 
 export function VersionCard({ name, pattern, litCells, isNewer, onKeep }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const facts = usePatternFacts(pattern, '\n');
+  const facts = usePatternSummary(pattern, '\n');
   return (
     <Card flush style={styles.card}>
       <View>

@@ -10,8 +10,8 @@ import { Icon } from '../../../../components/Icon.js';
 import { Row } from '../../../../components/Row.js';
 import { Text } from '../../../../components/Text.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
+import { usePatternSummary } from '../../../../hooks/usePatternFacts.js';
 import { FORM_WIDTH, GUTTER, space } from '../../../../theme/index.js';
-import { usePatternFacts } from '../../usePatternFacts.js';
 
 export function SharedPreview({ shared: { snapshot, sharedBy } }) {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export function SharedPreview({ shared: { snapshot, sharedBy } }) {
   const { width, height } = useWindowDimensions();
   const lines = {
     'person-outline': t('share.sharedBy', { name: sharedBy }),
-    'grid-outline': usePatternFacts(useMemo(() => fromSnapshot(snapshot), [snapshot])),
+    'grid-outline': usePatternSummary(useMemo(() => fromSnapshot(snapshot), [snapshot])),
     'color-palette-outline': format.palette(getPalette(snapshot.paletteId)),
   };
   return (
