@@ -2,7 +2,7 @@
 import fc from 'fast-check';
 
 import { addDays, earliestToday, localDay, monthStart, noonOf, weeksOf } from './days.js';
-import { readDeadline } from './fields.js';
+import { readDeadline, readRealName } from './fields.js';
 import { HELD_STATUSES, mayMove, roleOf, STATUSES } from './states.js';
 
 const movesOf = (role) =>
@@ -60,3 +60,10 @@ test.each([
 ])('on 1 March 2027, a deadline of %p is refused', (day, code) =>
   expect(() => readDeadline(day, '2027-03-01')).toThrow(code),
 );
+
+test.each([
+  [' 王 小\u3000明', '王小明'],
+  ['Ann   Lin ', 'Ann Lin'],
+])('the real name %p goes to Alipay as %p', (typed, name) => {
+  expect(readRealName(typed)).toBe(name);
+});

@@ -18,7 +18,12 @@ export const readDescription = (typed) => readText(typed, { max: MAX_DESCRIPTION
 export const readBidNote = (typed) => readText(typed, { max: 500, required: false });
 export const readMessage = (typed) => readText(typed, { max: 2000, required: false });
 export const readReason = (typed) => readText(typed, { max: 1000 });
-export const readRealName = (typed) => readText(oneLine(typed), { max: 60 });
+
+// Alipay compares names exactly, and holds a Chinese one without spaces.
+const SPACE_IN_CHINESE = /([\u3400-\u9fff]) (?=[\u3400-\u9fff])/g;
+
+export const readRealName = (typed) =>
+  readText(oneLine(typed).replace(SPACE_IN_CHINESE, '$1'), { max: 60 });
 
 export function readDeadline(day, today) {
   if (!isDay(day)) throw new Problem('commissions.badDeadline');

@@ -1,4 +1,4 @@
-// What waits for the user under Orders: unread messages, and paid jobs that are yet to be started.
+// What waits for the user under Orders: unread messages, bids to choose or pay, jobs to start.
 import { useQuery } from '@tanstack/react-query';
 
 import { commissionsApi } from '../services/api/commissionsApi.js';
@@ -7,11 +7,13 @@ import { useUser } from '../stores/sessionStore.js';
 export const UNREAD_KEY = ['commissions', 'unread'];
 
 export function useUnreadMessages() {
-  const { data: { mine = 0, jobs = 0, jobsToStart = 0 } = {} } = useQuery({
+  const { data = {} } = useQuery({
     queryKey: UNREAD_KEY,
     queryFn: commissionsApi.unread,
     enabled: Boolean(useUser()),
     refetchInterval: 60_000,
   });
-  return { mine, jobs: jobs + jobsToStart, total: mine + jobs + jobsToStart };
+  const { mine = 0, jobs = 0, requestsToDecide = 0, jobsToStart = 0 } = data;
+  const waiting = { mine: mine + requestsToDecide, jobs: jobs + jobsToStart };
+  return { ...waiting, total: waiting.mine + waiting.jobs };
 }

@@ -50,7 +50,9 @@ test('check 9: a client awards and pays, the maker ships, and the payout is reco
 
   await tap(client, 'Accept');
   await tap(client, 'Accept this bid');
-  await client.getByRole('button', { name: 'delivery address' }).tap();
+  await button(client, 'Add a delivery address').waitFor();
+  await expect(button(client, 'Pay ¥128.50 with Alipay')).toHaveCount(0);
+  await tap(client, 'Add a delivery address');
   const address = ['Ann Lin', '138 0013 8000', 'Hangzhou', '88 Wensan Road'];
   for (const [place, text] of address.entries()) {
     await client.getByRole('dialog').getByRole('textbox').nth(place).fill(text);
@@ -136,6 +138,7 @@ test('a client disputes, and an operator reads the chat and refunds', async ({
   await tap(operator, 'Admin');
   await operator.getByRole('button', { name: 'Disputes' }).tap();
   await openRequest(operator, title);
+  await expect(shownText(operator, 'It arrived broken.')).toBeInViewport();
   await tap(operator, 'Chat');
   await expect(shownText(operator, 'An ear is missing.')).toBeVisible();
   await tap(operator, 'Back');
@@ -154,8 +157,9 @@ test('signed out, a bid asks for sign-in and then carries on', async ({ page }) 
   await openRequest(page, title);
   await tap(page, 'Place a bid');
   await signInByCode(page, `${randomUUID()}@example.com`);
-  await fill(page, 'Days you need', '3');
+  await fill(page, 'Days you need', '45');
   await tap(page, 'Send bid');
+  await expect(page.getByText("That's past the date needed")).toBeVisible();
   await tap(page, 'More');
   await tap(page, 'Withdraw bid');
   await button(page, 'Keep it').waitFor();

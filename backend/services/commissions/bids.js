@@ -5,7 +5,7 @@ import { notFound, Refusal } from '../../Refusal.js';
 import { notBlocked } from '../community/visibility.js';
 import { lockRequest } from './requests.js';
 
-const biddingClosed = () => new Refusal(409, 'commissions.biddingClosed');
+export const biddingClosed = () => new Refusal(409, 'commissions.biddingClosed');
 
 export const takesBids = ({ status, hidden, deadline }, now) =>
   status === 'open' && !hidden && deadline >= earliestToday(now);

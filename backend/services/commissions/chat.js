@@ -1,9 +1,11 @@
 // The private thread between a client and each bidder. An operator reads it only in a dispute.
+import { earliestToday } from '../../../core/commissions/days.js';
 import { HELD_STATUSES } from '../../../core/commissions/states.js';
 import { Problem } from '../../../core/Problem.js';
 import { fetchPage } from '../../database/fetchPage.js';
 import { notFound, Refusal } from '../../Refusal.js';
 import { personJson } from '../accounts/people.js';
+import { notBlocked } from '../community/visibility.js';
 import { mediaUrlSql, requireOwnMedia } from '../media/index.js';
 import { areOnTerms } from './bids.js';
 
@@ -101,15 +103,24 @@ export async function markRead(ctx, user, { threadId, number }) {
   );
 }
 
-export const countUnread = ({ db }, user) =>
+// No badge shows more than this, so the count can stop there.
+const MAX_TO_DECIDE = 99;
+
+export const countUnread = ({ db, clock }, user) =>
   db.one(
     `SELECT
        (SELECT coalesce(sum(client_unread), 0) FROM bids
         WHERE client_id = $1 AND client_unread > 0) AS mine,
        (SELECT coalesce(sum(maker_unread), 0) FROM bids b JOIN requests r ON r.id = b.request_id
         WHERE b.maker_id = $1 AND maker_unread > 0 AND ${SHOWS_TO_BIDDER}) AS jobs,
-       (SELECT count(*) FROM requests WHERE maker_id = $1 AND status = 'paid') AS jobs_to_start`,
-    [user.id],
+       (SELECT count(*) FROM requests WHERE maker_id = $1 AND status = 'paid') AS jobs_to_start,
+       (SELECT count(*) FROM (
+          SELECT 1 FROM requests r
+          WHERE client_id = $1 AND status IN ('open', 'awarded') AND NOT hidden AND deadline >= $2
+            AND EXISTS (SELECT 1 FROM bids b WHERE request_id = r.id AND NOT withdrawn
+                          AND ${notBlocked('b.maker_id', '$1')})
+          LIMIT ${MAX_TO_DECIDE}) undecided) AS requests_to_decide`,
+    [user.id, earliestToday(clock.now())],
   );
 
 export async function mayViewChatPicture(ctx, mediaId, viewer) {

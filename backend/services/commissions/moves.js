@@ -4,6 +4,7 @@ import { Problem } from '../../../core/Problem.js';
 import { inTransaction } from '../../database/inTransaction.js';
 import { forbidden, notFound, Refusal } from '../../Refusal.js';
 import { refundPayer, releaseToMaker } from '../payments/funds.js';
+import { areOnTerms, biddingClosed } from './bids.js';
 import { lockRequest, setStatus } from './requests.js';
 
 const payableOf = ({ id }) => ({ kind: 'commission', id });
@@ -12,7 +13,9 @@ const movedOn = () => new Refusal(409, 'commissions.movedOn');
 
 const missing = (field) => new Problem('common.required', { field });
 
-async function award({ db }, request, input) {
+async function award(ctx, request, input) {
+  const { db } = ctx;
+  if (request.hidden) throw biddingClosed();
   if (!input.bidId) throw missing('bidId');
   if (!input.priceFen) throw missing('priceFen');
   const bid = await db.one('SELECT * FROM bids WHERE id = $1 AND request_id = $2', [
@@ -22,7 +25,8 @@ async function award({ db }, request, input) {
   if (!bid) throw notFound();
   // The client agrees to the terms that they saw.
   const { priceFen, days = bid.days } = input;
-  if (bid.withdrawn || bid.priceFen !== priceFen || bid.days !== days) {
+  const stands = !bid.withdrawn && (await areOnTerms(ctx, request.clientId, bid.makerId));
+  if (!stands || bid.priceFen !== priceFen || bid.days !== days) {
     throw new Refusal(409, 'commissions.bidChanged');
   }
   await db.run('UPDATE requests SET maker_id = $2, price_fen = $3 WHERE id = $1', [

@@ -91,6 +91,26 @@ test('nobody bids on their own request, on a hidden one, or past a block', async
   await bidOn(job, job.maker).expect(409);
 });
 
+describe('no bid is accepted', () => {
+  const accept = ({ client, path, bid }) =>
+    client.patch(path, { status: 'awarded', bidId: bid.id, priceFen: PRICE_FEN });
+
+  test('across a block, which paying would undo', async () => {
+    const job = await makeCommission(server, 'open');
+    await server.context.db.run('INSERT INTO blocks VALUES ($1, $2)', [
+      job.maker.id,
+      job.client.id,
+    ]);
+    expect(await codeOf(accept(job))).toBe('commissions.bidChanged');
+  });
+
+  test('on a request that an operator has hidden', async () => {
+    const job = await makeCommission(server, 'open');
+    await server.context.db.run('UPDATE requests SET hidden = true WHERE id = $1', [job.id]);
+    expect(await codeOf(accept(job))).toBe('commissions.biddingClosed');
+  });
+});
+
 test('the maker learns the address only once the piece is paid for', async () => {
   const job = await makeCommission(server, 'awarded');
   await job.client.put(`${job.path}/address`, { address: ADDRESS }).expect(200);

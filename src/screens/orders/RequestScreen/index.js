@@ -15,6 +15,7 @@ import { Guidance } from './components/Guidance.js';
 import { MoreMenu } from './components/MoreMenu.js';
 import { renderNextStep } from './components/NextStep.js';
 import { Progress } from './components/Progress.js';
+import { Statements } from './components/Statements.js';
 import { useRequest } from './useRequest.js';
 
 export function RequestScreen({ route }) {
@@ -44,6 +45,7 @@ export function RequestScreen({ route }) {
       <QueryOfflineBanner query={query} />
       {request.hidden && <Banner tone="warning" message={t('commissions.hidden')} />}
       <Guidance request={request} />
+      {isAwarded && <Statements request={request} />}
       {request.deal && <Bids request={request} />}
       {isAwarded && <Delivery request={request} />}
       {isAwarded && <Progress request={request} />}

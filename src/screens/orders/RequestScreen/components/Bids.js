@@ -2,6 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { addDays, localDay } from '../../../../../core/commissions/days.js';
 import { Button } from '../../../../components/Button.js';
 import { Card } from '../../../../components/Card.js';
 import { Price } from '../../../../components/commerce/Price.js';
@@ -18,13 +19,14 @@ import { Person } from './Person.js';
 
 function BidCard({ request, bid }) {
   const navigation = useNavigation();
-  const { t, format, nameOf } = useWords();
+  const { t, format, nameOf, dayOf } = useWords();
   const { may, move } = changesTo(request);
   const { id, priceFen, days, note, state, unread } = bid;
   const duration = t('commissions.readyIn', { count: days });
   const isMaker = request.role === 'maker';
   const part = t(isMaker ? 'commissions.client' : 'commissions.maker');
   const agreement = `${part} · ${t('commissions.daysAgreed', { count: days })}`;
+  const isLate = state === 'waiting' && addDays(localDay(), days) > request.deadline;
   const wasJudged = request.role === 'operator' && state === 'won' && request.status !== 'disputed';
 
   const [accept, isAccepting] = useAction(async () => {
@@ -47,6 +49,11 @@ function BidCard({ request, bid }) {
           {state !== 'waiting' && <StatusBadge status={request.status} bidState={state} />}
         </View>
       </Person>
+      {isLate && (
+        <Text variant="subtitle" tone="warning">
+          {t('commissions.missesDeadline', { day: dayOf(request.deadline) })}
+        </Text>
+      )}
       {Boolean(note) && state !== 'won' && <Text selectable>{note}</Text>}
       {!wasJudged && (
         <Row wrap>

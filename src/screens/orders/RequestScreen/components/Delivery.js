@@ -9,18 +9,21 @@ import { useDeliveryAddress } from '../../../../hooks/useDeliveryAddress.js';
 import { useSheet } from '../../../../hooks/useSheet.js';
 import { changesTo } from '../useRequest.js';
 
-function EditableAddress({ request }) {
+export function DeliverySheet({ request, ...sheet }) {
   const [remembered, remember] = useDeliveryAddress();
-  const sheet = useSheet();
-  const { address } = request.deal;
   async function save(typed) {
     await changesTo(request).setAddress(typed);
     remember(typed);
   }
+  return <AddressSheet address={request.deal.address ?? remembered} onSubmit={save} {...sheet} />;
+}
+
+function EditableAddress({ request }) {
+  const sheet = useSheet();
   return (
     <>
-      <AddressRow address={address} onEdit={sheet.open} />
-      <AddressSheet address={address ?? remembered} onSubmit={save} {...sheet.props} />
+      <AddressRow address={request.deal.address} onEdit={sheet.open} />
+      <DeliverySheet request={request} {...sheet.props} />
     </>
   );
 }
@@ -31,6 +34,8 @@ export function Delivery({ request }) {
   const isAwaited = AWAITING_SHIPMENT.includes(request.status);
   if (!isAwaited && !address && !tracking) return null;
   const isEditable = isAwaited && request.role === 'client';
+  // Until it is paid for, the button at the foot asks for the address.
+  if (isEditable && !address && request.status === 'awarded') return null;
   return (
     <Section title={t('commissions.delivery')}>
       {tracking && <TrackingRow tracking={tracking} />}

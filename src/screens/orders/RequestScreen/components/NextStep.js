@@ -9,8 +9,25 @@ import { useSheet } from '../../../../hooks/useSheet.js';
 import { confirm } from '../../../../stores/dialogStore.js';
 import { useWords } from '../../useWords.js';
 import { changesTo } from '../useRequest.js';
+import { DeliverySheet } from './Delivery.js';
 import { PlaceBid } from './PlaceBid.js';
 import { SettleDispute } from './SettleDispute.js';
+
+function AddAddress({ request }) {
+  const { t } = useWords();
+  const sheet = useSheet();
+  return (
+    <>
+      <Button
+        variant="filled"
+        icon="location-outline"
+        label={t('shop.address.add')}
+        onPress={sheet.open}
+      />
+      <DeliverySheet request={request} {...sheet.props} />
+    </>
+  );
+}
 
 function Pay({ request }) {
   const { t, format } = useWords();
@@ -97,7 +114,7 @@ function stepFor(request) {
   const { role, status, takesBids } = request;
   const { may } = changesTo(request);
   if (takesBids && role !== 'client') return PlaceBid;
-  if (status === 'awarded' && role === 'client') return Pay;
+  if (status === 'awarded' && role === 'client') return request.deal.address ? Pay : AddAddress;
   if (may('in_progress')) return StartWork;
   if (may('shipped')) return Ship;
   if (may('completed')) return role === 'operator' ? SettleDispute : ConfirmReceipt;

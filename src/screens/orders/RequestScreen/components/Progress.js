@@ -1,4 +1,4 @@
-// The timeline of a commission, with the reasons given in a dispute.
+// The timeline of a commission.
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,7 +6,6 @@ import { USUAL_PATH } from '../../../../../core/commissions/states.js';
 import { Card } from '../../../../components/Card.js';
 import { Timeline } from '../../../../components/commerce/Timeline.js';
 import { SectionTitle } from '../../../../components/ListRow.js';
-import { Statement } from '../../components/Statement.js';
 
 export function Progress({ request: { status, deal } }) {
   const { t } = useTranslation();
@@ -27,7 +26,6 @@ export function Progress({ request: { status, deal } }) {
       <SectionTitle>{t('commissions.progress')}</SectionTitle>
       <Card>
         <Timeline steps={steps} />
-        {deal.events.map((event) => event.note && <Statement key={event.status} event={event} />)}
       </Card>
     </View>
   );
