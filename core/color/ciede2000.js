@@ -14,20 +14,19 @@ export function vividness(chroma) {
   return sqrt(seventh / (seventh + 6103515625));
 }
 
-/** The formula's T, from the cosine and sine of the mean hue. */
-function hueWeight(cos1, sin1) {
-  const cos2 = cos1 * cos1 - sin1 * sin1;
-  const sin2 = 2 * sin1 * cos1;
-  const cos3 = cos2 * cos1 - sin2 * sin1;
-  const sin3 = sin2 * cos1 + cos2 * sin1;
-  return (
-    1 -
-    0.17 * (cos1 * COS_30 + sin1 * SIN_30) +
-    0.24 * cos2 +
-    0.32 * (cos3 * COS_6 - sin3 * SIN_6) -
-    0.2 * ((cos2 * cos2 - sin2 * sin2) * COS_63 + 2 * sin2 * cos2 * SIN_63)
-  );
-}
+// The formula's T, a sum of cosines of 1 to 4 times the mean hue, multiplied out into powers of that
+// hue's cosine. The second row is also multiplied by its sine.
+const [T0, T1, T2, T3, T4] = [
+  0.76 - 0.2 * COS_63,
+  -0.17 * COS_30 - 0.96 * COS_6,
+  0.48 + 1.6 * COS_63,
+  1.28 * COS_6,
+  -1.6 * COS_63,
+];
+const [U0, U1, U2, U3] = [0.32 * SIN_6 - 0.17 * SIN_30, 0.8 * SIN_63, -1.28 * SIN_6, -1.6 * SIN_63];
+
+const hueWeight = (x, y) =>
+  T0 + x * (T1 + x * (T2 + x * (T3 + x * T4))) + y * (U0 + x * (U1 + x * (U2 + x * U3)));
 
 export function squaredDifference(first, second) {
   const { l: l1, b: b1 } = first;

@@ -20,36 +20,34 @@ function* placeDithered({ width, height, colors }, beads, strength) {
   const nearest = createMatcher(beads.map((bead) => ({ ...bead, rgb: hexToRgb(bead.hex) })));
   const cells = new Uint16Array(colors.length);
   const passedOn = Math.round((strength * 256) / 100);
-  // Errors are whole 256ths of a level. Each row has a spare cell at both ends for what leaves it.
-  const newRow = () => [0, 1, 2].map(() => new Array(width + 2).fill(0));
-  const clamp = (level) => (level < 0 ? 0 : level > 0xff00 ? 0xff00 : level);
-  const spread = (missed, row, below, x) => {
-    const sixteenth = (missed * passedOn + 2048) >> 12;
-    row[x + 1] += sixteenth * 7;
-    below[x - 1] += sixteenth * 3;
-    below[x] += sixteenth * 5;
-    below[x + 1] = sixteenth;
-  };
-  let below = newRow();
+  // Errors are whole 256ths of a level. A row holds a sixteenth of each cell's, three channels to a
+  // cell, with a spare cell at both ends.
+  const newRow = () => new Array(3 * (width + 2)).fill(0);
+  let row = newRow();
   for (let y = 0, i = 0; y < height; y++) {
-    const [reds, greens, blues] = below;
-    const [redsBelow, greensBelow, bluesBelow] = (below = newRow());
-    for (let x = 1; x <= width; x++, i++) {
+    const above = row;
+    row = newRow();
+    for (let at = 3; at <= 3 * width; at += 3, i++) {
       const rgb = colors[i];
       // An empty peg takes no bead and passes no error on.
       if (rgb === NO_COLOR) continue;
-      const red = clamp(((rgb >> 8) & 0xff00) + reds[x]);
-      const green = clamp((rgb & 0xff00) + greens[x]);
-      const blue = clamp(((rgb & 255) << 8) + blues[x]);
-      const bead = nearest(
+      const red = withError((rgb >> 8) & 0xff00, above, row, at);
+      const green = withError(rgb & 0xff00, above, row, at + 1);
+      const blue = withError((rgb & 255) << 8, above, row, at + 2);
+      const { index, rgb: shown } = nearest(
         (((red + 128) & 0xff00) << 8) | ((green + 128) & 0xff00) | ((blue + 128) >> 8),
       );
-      cells[i] = bead.index;
-      spread(red - ((bead.rgb >> 8) & 0xff00), reds, redsBelow, x);
-      spread(green - (bead.rgb & 0xff00), greens, greensBelow, x);
-      spread(blue - ((bead.rgb & 255) << 8), blues, bluesBelow, x);
+      cells[i] = index;
+      row[at] = ((red - ((shown >> 8) & 0xff00)) * passedOn + 2048) >> 12;
+      row[at + 1] = ((green - (shown & 0xff00)) * passedOn + 2048) >> 12;
+      row[at + 2] = ((blue - ((shown & 255) << 8)) * passedOn + 2048) >> 12;
     }
     yield y / height;
   }
   return cells;
+}
+
+function withError(own, above, row, at) {
+  const level = own + 7 * row[at - 3] + above[at - 3] + 5 * above[at] + 3 * above[at + 3];
+  return level < 0 ? 0 : level > 0xff00 ? 0xff00 : level;
 }
