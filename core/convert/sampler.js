@@ -49,11 +49,11 @@ export function createSampler(picture) {
     const size = { width, boardCount, boardId };
     const background = settings.removeBackground ? { tolerance, points, trim } : null;
     const recognized = yield* between(0, 0.3, study(picture));
-    const { style: recognizedStyle, cells: found, mayBeDrawn: isFlat } = recognized;
+    const { style: recognizedStyle, cells: art, mayBeDrawn: isFlat } = recognized;
     const style = settings.style ?? recognizedStyle;
     const sampling =
       style === 'pixel'
-        ? samplePixels(picture, { size, background, found, correction: settings.grid })
+        ? samplePixels(picture, { size, background, art, correction: settings.grid })
         : sampleScaled(picture, { size, background, style, isFlat });
     const { rect, ...sampled } = yield* between(0.3, 1, sampling);
     return { grid: null, ...sampled, sourceRect: rect, style, recognizedStyle };

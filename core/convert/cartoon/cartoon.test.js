@@ -97,6 +97,10 @@ test('a shape of one color on transparency is a cartoon', async () => {
   expect(convert(disc).style).toBe('cartoon');
 });
 
+test('a tiny icon with soft edges is not flattened', async () => {
+  expect(convert(await drawArt(balloon, { ground: '#FFFFFF', size: 32 })).style).toBe('photo');
+});
+
 test('a polished thing on white, with no grain at all, is a photo', async () => {
   const stops = ['#555', '#EEE', '#888', '#DDD', '#333'].map(
     (color, i) => `<stop offset="${i / 4}" stop-color="${color}"/>`,

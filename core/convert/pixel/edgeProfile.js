@@ -49,7 +49,7 @@ export function* edgeProfile({ width, height, pixels }, across) {
 }
 
 /** Only the edges that run much further than those around them: a chart's ruling, not its codes. */
-export function rulingOf(hits) {
+export function rulingOf({ hits }) {
   const fewest = Math.max(MIN_RULING_HITS, Math.max(...hits) / 4);
   return hits.map((count, at) => {
     if (count < fewest) return 0;

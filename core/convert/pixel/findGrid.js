@@ -1,7 +1,7 @@
 // Finds the grid of enlarged pixel art: any scale, with margins, JPEG noise or ruled lines.
-import { between } from '../stages.js';
+import { between, createStage } from '../stages.js';
 import { edgeProfile, peaksOf, rulingOf } from './edgeProfile.js';
-import { fitLines } from './fitLines.js';
+import { fitLines, usedShare } from './fitLines.js';
 import { findPeriods } from './periods.js';
 
 const MIN_CELLS = 4;
@@ -13,15 +13,16 @@ const MAX_STRETCH = 1.35;
 
 /** `{across, down}` with the lines of each axis, or null if the picture shows no grid. */
 export function* findGrid(raster) {
-  const across = yield* between(0, 0.3, edgeProfile(raster, true));
-  const down = yield* between(0.3, 0.6, edgeProfile(raster, false));
-  const grid = yield* between(0.6, 0.8, bestGrid(across.strengths, down.strengths));
+  const axes = [true, false].map((across) => createStage(() => edgeProfile(raster, across)));
+  const grid = yield* between(0, 0.8, bestGrid(axes, allEdges));
   if (grid && Math.min(grid.across.fit, grid.down.fit) > CLEAN_FIT) return grid;
 
   // The codes printed in a bead chart's cells are edges off the grid, so look at the ruling alone.
-  const ruled = yield* between(0.8, 1, bestGrid(rulingOf(across.hits), rulingOf(down.hits)));
+  const ruled = yield* between(0.8, 1, bestGrid(axes, rulingOf));
   return ruled && isChart(ruled) ? { ...ruled, isChart: true } : grid;
 }
+
+const allEdges = ({ strengths }) => strengths;
 
 const isChart = (grid) =>
   stretchOf(grid) < SQUARE &&
@@ -30,10 +31,11 @@ const isChart = (grid) =>
       lines.pitch > 9 && lines.fit > 0.7 && lines.lineCount >= 10 && usedShare(lines) > 0.9,
   );
 
-function* bestGrid(acrossProfile, downProfile) {
-  const acrosses = yield* between(0, 0.5, candidateLines(acrossProfile));
+function* bestGrid([scanAcross, scanDown], edgesOf) {
+  const acrosses = yield* between(0, 0.5, candidateLines(scanAcross, edgesOf));
+  // Most pictures end here, and are never scanned the other way.
   if (acrosses.length === 0) return null;
-  const downs = yield* between(0.5, 1, candidateLines(downProfile));
+  const downs = yield* between(0.5, 1, candidateLines(scanDown, edgesOf));
 
   const grids = acrosses
     .flatMap((across) => downs.map((down) => ({ across, down })))
@@ -53,13 +55,11 @@ function* bestGrid(acrossProfile, downProfile) {
 const stretchOf = ({ across, down }) =>
   Math.max(across.pitch / down.pitch, down.pitch / across.pitch);
 
-const usedShare = ({ lineCount, firstLine, lastLine }) => lineCount / (lastLine - firstLine + 1);
-
-function* candidateLines(profile) {
+function* candidateLines(scan, edgesOf) {
+  const profile = edgesOf(yield* between(0, 0.6, scan()));
   const peaks = peaksOf(profile);
-  if (!peaks.some(Boolean)) return [];
   const candidates = [];
-  for (const guess of yield* findPeriods(peaks, peaks.length / MIN_CELLS)) {
+  for (const guess of yield* between(0.6, 1, findPeriods(peaks, peaks.length / MIN_CELLS))) {
     const lines = fitLines(profile, peaks, guess);
     if (lines.peakFit >= MIN_FIT && lines.lineCount >= 3) candidates.push(lines);
     yield 1;

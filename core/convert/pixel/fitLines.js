@@ -26,6 +26,9 @@ export function fitLines(profile, peaks, guess) {
   return { pitch, offset, fit, peakFit, spread, ...usedLines(peaks, { pitch, offset, spread }) };
 }
 
+export const usedShare = ({ lineCount, firstLine, lastLine }) =>
+  lineCount / (lastLine - firstLine + 1);
+
 /** Least squares through the edges that lie near a line. */
 function refine(peaks, { pitch, offset }) {
   const reach = min(pitch * 0.4, max(1.2, pitch * 0.2));

@@ -6,6 +6,7 @@ const MAX_CANDIDATES = 10;
 
 /** The likeliest `{pitch, offset}`s: each says that lines fall at offset + n × pitch. */
 export function* findPeriods(profile, maxPitch) {
+  if (!profile.some(Boolean)) return [];
   // Padding gives the spectrum finer steps.
   const size = 2 ** Math.ceil(Math.log2(profile.length * 2));
   const [real, imaginary] = yield* transform(profile, size);

@@ -1,4 +1,5 @@
 // The pixel-art style: one bead for each pixel of the art, however it was enlarged.
+import sharp from 'sharp';
 import { beadFor, beadsIn, convert, paint } from '../../../test/support/conversions.js';
 import { drawArt, drawSprite, FISH, FISH_INKS, scenery } from '../../../test/support/drawnArt.js';
 
@@ -60,6 +61,29 @@ test('the grid can be corrected', async () => {
   expect(doubled.grid).toMatchObject({ columns: 32, rows: 12 });
   expect(doubled.cells.filter((_, i) => i % 2)).toEqual(found.cells);
   expect(convert(picture, { grid: { ...found.grid, shiftX: 0.25 } }).sourceRect.x).toBeCloseTo(2);
+});
+
+test('a sprite enlarged with smoothing has its grid found when pixel art is asked for', async () => {
+  const { data, ...size } = await drawSprite(FISH, FISH_INKS, { margin: 2, ground: SKY });
+  const enlarged = { width: 190, height: 152 };
+  const smoothed = await sharp(data, { raw: { ...size, channels: 4 } })
+    .resize({ ...enlarged, kernel: 'linear' })
+    .raw()
+    .toBuffer();
+  const result = convert({ ...enlarged, data: smoothed }, { style: 'pixel', maxColors: 6 });
+  const wanted = convert({ ...size, data });
+  const shapeOf = ({ cells }) => Array.from(cells, (index) => cells.indexOf(index));
+  expect(shapeOf(result)).toEqual(shapeOf(wanted));
+});
+
+test('a cut-out sprite at its own size may have hundreds of shades', () => {
+  const orb = paint(32, 32, (x, y) => [
+    8 * x,
+    8 * y,
+    90,
+    Math.hypot(x - 16, y - 16) < 12 ? 255 : 0,
+  ]);
+  expect(convert(orb)).toMatchObject({ style: 'pixel', width: 32 });
 });
 
 test('a picture with no grid is read at the width asked for', async () => {

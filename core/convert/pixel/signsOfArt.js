@@ -4,6 +4,7 @@ import { channelGap, levelOf } from '../raster.js';
 
 const CELLS_TO_CHECK = 2500;
 const MAX_SPLIT_SHARE = 0.05;
+const MAX_SPRITE_COLORS = 640;
 
 const differ = (first, second) =>
   (first ^ second) < 0 || (first < 0 && channelGap(first, second) > 20);
@@ -62,7 +63,7 @@ export function isSprite({ width, height, pixels }) {
     // The soft edge of a drawing is one pixel wide too, but lies between its neighbors.
     const level = levelOf(pixel);
     if ((levelOf(pixels[at - 1]) - level) * (levelOf(pixels[at + 1]) - level) > 0) details++;
-    if (colors.add(pixel).size > 256) return false;
+    if (colors.add(pixel).size > MAX_SPRITE_COLORS) return false;
   }
   const isCutOut = faint < opaque * 0.03 && opaque < pixels.length * 0.9;
   if (side <= 32) return runs > 1 && (colors.size <= 64 || isCutOut);
