@@ -78,6 +78,19 @@ export function replay(entries, startCounts = {}) {
   return { counts, steps };
 }
 
+/** The least counts from which `entries` lead to `counts`, supposing that no deduction was short. */
+export function countsBefore(entries, counts) {
+  const before = { ...counts };
+  const undone = new Set(entries.map((entry) => entry.undoes));
+  for (const { id, lines } of inLogOrder(entries).reverse()) {
+    if (undone.has(id)) continue;
+    for (const { bead, delta } of lines) {
+      before[bead] = delta === undefined ? 0 : Math.max(0, (before[bead] ?? 0) - delta);
+    }
+  }
+  return before;
+}
+
 /** The steps of a log, newest first; with `bead`, only what happened to that bead. */
 export function history(entries, bead) {
   if (!bead) return replay(entries).steps.reverse();

@@ -108,6 +108,15 @@ test('a damaged page of unsent entries does not stall sync, and its beads reach 
   await expectBothToHave(110);
 });
 
+test('a deduction made after the lost entries can still be taken back in full', async () => {
+  await recount(phone, 900);
+  await fillPage(phone);
+  const entryId = await phone.stockroom.deduct(box, [{ bead: BEAD, delta: -800 }], fox);
+  await (await damagePage(phone)).stockroom.undo(box, entryId);
+  await sync(phone, tablet, await phone.restart());
+  await expectBothToHave(910);
+});
+
 test('a damaged page that was synced overrides nothing, and comes back from the server', async () => {
   await deduct(tablet, 30);
   await fillPage(phone);

@@ -29,7 +29,7 @@ export async function openStockroom({
       return await job();
     } catch (error) {
       if (!(error instanceof DamagedLog)) throw error;
-      await mendLog(shelf, shelf.get(error.inventoryId), { at: now(), newId });
+      await mendLog(shelf, shelf.get(error.inventoryId), { now: now(), newId });
       return despiteDamage(job);
     }
   }
