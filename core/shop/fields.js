@@ -10,6 +10,13 @@ export const MAX_SEARCH_LENGTH = 100;
 
 const text = (rule) => (typed) => readText(typed, rule);
 
+// For a parcel's label: one line, with plain digits and letters.
+const label = (rule) => (typed) =>
+  readText(
+    typed.replace(/[０-９Ａ-Ｚａ-ｚ]/g, (wide) => wide.normalize('NFKC')).replace(/\s+/g, ' '),
+    rule,
+  );
+
 export const PRODUCT_TEXTS = {
   title: text({ max: 80 }),
   description: text({ max: 2000, required: false }),
@@ -21,11 +28,11 @@ export function readProductPictures(pictures) {
 }
 
 export const ADDRESS_FIELDS = {
-  name: text({ max: 60 }),
+  name: label({ max: 60 }),
   phone: (typed) => readPhone(typed),
-  region: text({ max: 120 }),
-  street: text({ max: 200 }),
-  postcode: text({ max: 16, required: false }),
+  region: label({ max: 120 }),
+  street: label({ max: 200 }),
+  postcode: label({ max: 16, required: false }),
 };
 
 function readTrackingNumber(typed) {

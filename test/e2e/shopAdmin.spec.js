@@ -63,6 +63,7 @@ test('the operator ships an order, refunds it, and retries when Alipay refuses',
     const buyer = await server.makeUser({ displayName: 'Ann' });
     const order = await makePaidOrder(buyer, await makeProduct(operator));
     await openAdmin(page, operator, 'Shipping');
+    await expect(shownText(page, 'Ann Lin')).toBeVisible();
     await shownText(page, `Order ${order.number}`).tap();
     await tap(page, 'Ship order');
     await page.getByLabel('Tracking number').fill('sf 123 456');

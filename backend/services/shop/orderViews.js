@@ -5,6 +5,7 @@ import { mediaUrlSql } from '../media/index.js';
 import { transfersJson } from '../payments/transferLists.js';
 
 const SUMMARY = `id, seq AS number, status, total_fen, refund_state, created_at, expires_at,
+  address ->> 'name' AS recipient,
   (SELECT json_agg(json_build_object(
      'productId', product_id, 'title', title, 'image', ${mediaUrlSql('media_id')},
      'priceFen', price_fen, 'quantity', quantity) ORDER BY position)

@@ -33,7 +33,13 @@ describe('checkout', () => {
     const buyer = await server.makeUser();
     expect((await buyer.get('/checkout/address')).body).toEqual({ address: null });
 
-    const address = { ...ADDRESS, phone: '１３８ 0013 8000', extra: 'dropped' };
+    const address = {
+      ...ADDRESS,
+      phone: '１３８ 0013 8000',
+      name: ' Ann \n Lin',
+      postcode: '３１００１２',
+      extra: 'dropped',
+    };
     const { body } = await buyer.post('/checkout', { ...cartOf(products, 3), address }).expect(200);
     expect(body).toMatchObject({ status: 'pending_payment', totalFen: 6327 });
     expect(body.lines.map((line) => line.image)).toEqual(products.map(({ images }) => images[0]));

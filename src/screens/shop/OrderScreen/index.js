@@ -19,10 +19,14 @@ import { RefundNotices } from './components/RefundNotices.js';
 import { StatusCard } from './components/StatusCard.js';
 import { useOrderActions } from './useOrderActions.js';
 
-const POLL_MS = 3000;
+const POLL_MS = { alipay: 3000, operator: 20_000 };
 
-const awaitsAlipay = (order) =>
-  order.status === 'pending_payment' || order.refunds.some(({ status }) => status === 'pending');
+/** Who is expected to move the order on while it is open, if anyone. */
+function awaited({ status, refunds, refundState }) {
+  if (status === 'pending_payment' || refunds.some((refund) => refund.status === 'pending'))
+    return 'alipay';
+  return status === 'paid' || refundState === 'asked' ? 'operator' : null;
+}
 
 function LoadedOrder({ query, navigation, role = 'buyer', payAtOnce }) {
   const { t } = useTranslation();
@@ -72,7 +76,7 @@ export function OrderScreen({ navigation, route }) {
   const { orderId, ...params } = route.params;
   const query = useQuery({
     ...orderQuery(orderId),
-    refetchInterval: ({ state }) => (state.data && awaitsAlipay(state.data) ? POLL_MS : false),
+    refetchInterval: ({ state }) => state.data && POLL_MS[awaited(state.data)],
   });
   if (query.data) return <LoadedOrder query={query} navigation={navigation} {...params} />;
   return (

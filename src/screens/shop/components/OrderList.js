@@ -21,7 +21,7 @@ import { ProductPicture } from './ProductPicture.js';
 
 const LINES_SHOWN = 3;
 
-function OrderCard({ order, onOpen }) {
+function OrderCard({ order, role, onOpen }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { lines, number } = order;
@@ -33,6 +33,7 @@ function OrderCard({ order, onOpen }) {
         <Text variant="label">{t('shop.order.title', { number })}</Text>
         <Badge label={t(`shop.status.${status}`)} {...STATUS_LOOKS[status]} />
       </Row>
+      {role === 'operator' && order.recipient && <Text>{order.recipient}</Text>}
       {shown.map(({ productId, image, title, quantity }) => (
         <Row key={productId} gap={space.md}>
           <ProductPicture url={image} size={48} />
@@ -78,7 +79,7 @@ export function OrderList({ role, filters, queryFor, empty }) {
         key={filter}
         query={query}
         empty={{ icon: 'cube-outline', title: t('shop.orders.empty'), ...empty }}
-        renderItem={({ item }) => <OrderCard order={item} onOpen={() => open(item)} />}
+        renderItem={({ item }) => <OrderCard order={item} role={role} onOpen={() => open(item)} />}
       />
     </>
   );
