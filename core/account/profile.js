@@ -2,8 +2,8 @@
 import { readText } from '../text/readText.js';
 
 export const MAX_NAME_LENGTH = 30;
-export const MAX_BIO_LENGTH = 200;
-export const MAX_FEEDBACK_LENGTH = 2000;
+const MAX_BIO_LENGTH = 200;
+const MAX_FEEDBACK_LENGTH = 2000;
 
 export const THEME_IDS = ['daylight', 'night', 'sakura', 'matcha', 'ocean'];
 

@@ -4,7 +4,7 @@ import { Problem } from '../Problem.js';
 import { readText } from '../text/readText.js';
 import { addDays, isDay } from './days.js';
 
-export const MAX_DESCRIPTION_LENGTH = 2000;
+const MAX_DESCRIPTION_LENGTH = 2000;
 export const MAX_REQUEST_IMAGES = 6;
 export const MAX_BIDS = 200;
 export const MAX_DAYS_AHEAD = 365;

@@ -60,8 +60,7 @@ export const noteLostPicture = (record) =>
 export const awaitsUpload = ({ underlay, sync }) =>
   Boolean(underlay) && underlay.file !== sync.picture?.file;
 
-export const isUnsent = ({ sync }) =>
-  Boolean(sync.version) || Object.keys(sync.changedAt).length > 0;
+const isUnsent = ({ sync }) => Boolean(sync.version) || Object.keys(sync.changedAt).length > 0;
 
 // The beads go ahead without an underlay whose picture is still to be uploaded.
 function sendableDetails(record) {

@@ -103,7 +103,7 @@ export async function markRead(ctx, user, { threadId, number }) {
   );
 }
 
-// No badge shows more than this, so the count can stop there.
+// The app shows only whether there are any, so counting can stop early.
 const MAX_TO_DECIDE = 99;
 
 export const countUnread = ({ db, clock }, user) =>

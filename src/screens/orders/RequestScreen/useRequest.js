@@ -29,13 +29,17 @@ export async function showRequest(request) {
 export const ownBidOn = ({ bids }, user) => bids.find(({ maker }) => maker.id === user?.id);
 
 export function changesTo({ id, status, role }) {
-  const refresh = () => queryClient.invalidateQueries(keyOf(id));
+  const recount = () => queryClient.invalidateQueries({ queryKey: UNREAD_KEY });
+  function refresh() {
+    recount();
+    return queryClient.invalidateQueries(keyOf(id));
+  }
 
   // A refusal usually means that the other side moved first, so it too brings a fresh read.
   async function apply(call, show = showRequest) {
     try {
       await show(await call);
-      queryClient.invalidateQueries({ queryKey: UNREAD_KEY });
+      recount();
       feelSuccess();
     } catch (error) {
       refresh();
