@@ -7,6 +7,7 @@ import {
   drawArt,
   outlinedCat,
   scenery,
+  shading,
 } from '../../../test/support/drawnArt.js';
 import { colorDifference, hexToLab } from '../../color/index.js';
 import { colorAt } from '../../palettes/index.js';
@@ -99,6 +100,14 @@ test('a shape of one color on transparency is a cartoon', async () => {
 
 test('a tiny icon with soft edges is not flattened', async () => {
   expect(convert(await drawArt(balloon, { ground: '#FFFFFF', size: 32 })).style).toBe('photo');
+});
+
+test('a face with smooth shading is a cartoon, though shading alone is not', async () => {
+  const face = `<radialGradient id="skin"><stop offset="0.5" stop-color="#FDE030"/>
+    <stop offset="1" stop-color="#F4A223"/></radialGradient><circle cx="50" cy="50" r="45" fill="url(#skin)"/>
+    <path d="M35 35v10M65 35v10M30 62q20 20 40 0" fill="none" stroke="#422B0D" stroke-width="6"/>`;
+  expect(convert(await drawArt(face)).style).toBe('cartoon');
+  expect(convert(await drawArt(shading('#E05050', '#3B88C3'))).style).toBe('photo');
 });
 
 test('a polished thing on white, with no grain at all, is a photo', async () => {

@@ -18,20 +18,28 @@ export function* flatnessOf(raster) {
   // A plain ground says nothing about the subject that stands on it.
   const ground = raster.pixels[0] < 0 && flats[0];
   const isSubject = (pixel) => !ground || channelGap(pixel, ground.pixel) > GROUND_GAP;
-  const purity = purityOf(flats.filter(({ pixel }) => isSubject(pixel)));
-  const { levels, area, edges, chroma } = yield* between(0.5, 1, measureSubject(raster, isSubject));
+  const areas = flats.filter(({ pixel }) => isSubject(pixel));
+  const subject = yield* between(0.5, 1, measureSubject(raster, isSubject));
+  const { levels, count, edges, chroma } = subject;
+  const purity = purityOf(areas);
+  // A wash from one hue to another can keep to a single level, but has no shapes.
+  if (edges === 0 && purity < 1) return -Infinity;
+
   // Line art is all edges, and covers little of its ground.
-  const linework = edges * (2 - area);
-  return 12.6 * crowdingOf(levels) + 1.8 * purity + 5.2 * linework + 3.6 * chroma - 10.3;
+  const linework = edges * (2 - count / Math.min(POINTS, raster.pixels.length));
+  // Shaded art has endless colors, but they are vivid, have no grain, and still meet in edges.
+  const calm = areas.reduce((sum, area) => sum + (area.roughness < 1 ? area.count : 0), 0);
+  const gloss = chroma * Math.sqrt((edges * calm) / count);
+  return 14 * crowdingOf(levels) + purity + 3.2 * linework + 2 * chroma + 41 * gloss - 6.9;
 }
 
-/** A count for each level, and as shares: its `area`, its points near `edges`, and their `chroma`. */
+/** Its points: their `count`, how many have each level, the share near `edges`, their mean `chroma`. */
 function* measureSubject(raster, isSubject) {
   const { width, pixels } = raster;
   const around = [-1, 1, -width, width].flatMap((step) => EDGE_REACHES.map((far) => far * step));
   const levels = new Array(CLEAR_LEVEL + 1).fill(0);
   let [count, edges, chroma] = [1, 0, 0];
-  yield* spreadOver(raster, POINTS, (at) => {
+  yield* spreadOver(raster, POINTS, (at, x) => {
     const pixel = pixels[at];
     if (!isSubject(pixel)) return;
     const level = levelOf(pixel);
@@ -39,11 +47,10 @@ function* measureSubject(raster, isSubject) {
       Math.abs(levelOf(pixels[at + offset] ?? pixel) - level) >= EDGE_CONTRAST;
     count++;
     levels[level]++;
-    if (around.some(isEdge)) edges++;
+    if (Math.min(x, width - 1 - x) >= EDGE_REACHES[0] && around.some(isEdge)) edges++;
     chroma += chromaOf(pixel) / 255;
   });
-  const area = count / Math.min(POINTS, pixels.length);
-  return { levels, area, edges: edges / count, chroma: chroma / count };
+  return { levels, count, edges: edges / count, chroma: chroma / count };
 }
 
 // Turning a pixel's channels by one sets each against another.

@@ -4,6 +4,8 @@ import { countUses, meanRgb, NO_COLOR } from '../raster.js';
 // More colors than this, and the picture is no sprite.
 const MAX_INKS = 96;
 const MAX_SHADES = 8000;
+// However noisy the picture, tints further apart than this are two colors.
+const MAX_TINT_REACH = 50;
 
 /** `noise` is the scatter inside cells, in levels, and `pitch` a cell's size in pixels. */
 export function* mergeShades(mosaic, { noise, pitch }) {
@@ -20,7 +22,7 @@ export function* mergeShades(mosaic, { noise, pitch }) {
 
   // JPEG stores color at half size and coarsely, so small cells take on their neighbors' tint.
   const lumaReach = 9 + noise * (0.1 + 3 / pitch);
-  const tintReach = 2 + noise * (0.2 + 22 / pitch);
+  const tintReach = Math.min(MAX_TINT_REACH, 2 + noise * (0.2 + 22 / pitch));
   // Places a group where 100 units in any direction is as far as noise carries a color.
   const place = (group) => {
     const { red, green, blue, count } = group;

@@ -54,6 +54,15 @@ test('shades that share a nearest bead still get a bead each', async () => {
   expect(beadsIn(convert(picture, { maxColors: 3 }))).toHaveLength(3);
 });
 
+test('a JPEG of three pixels a cell keeps hues of like brightness apart', async () => {
+  const inks = { ...FISH_INKS, b: '#3080F0', o: '#E05820' };
+  const picture = await drawSprite(FISH, inks, { scale: 3, margin: 9, ground: SKY, quality: 80 });
+  const { width, cells } = convert(picture, { removeBackground: true });
+  const beadOf = (letters) => cells[FISH.join('').indexOf(letters) + 2];
+  expect(width).toBe(16);
+  expect(beadOf('oooo')).not.toBe(beadOf('bbbbbbbb'));
+});
+
 test('the grid can be corrected', async () => {
   const picture = await drawSprite(FISH, FISH_INKS, { scale: 8 });
   const found = convert(picture);
