@@ -13,6 +13,7 @@ import { countsOf, updateLegend } from '../../../core/pattern/liveLegend.js';
 import { colorAfterChange, startingColor } from '../../../core/tools/drawingColor.js';
 import { Gesture } from '../../../core/tools/Gesture.js';
 import { TOOLS } from '../../../core/tools/index.js';
+import { lagBehind } from './lagBehind.js';
 
 const liveCopy = (pattern) => ({ ...pattern, cells: pattern.cells.slice() });
 
@@ -120,6 +121,7 @@ export function createSession(firstPattern, firstHistory) {
   return {
     id: firstPattern.id,
     store,
+    laggingStore: lagBehind(store),
     chooseTool,
     chooseColor,
     cancelStroke,

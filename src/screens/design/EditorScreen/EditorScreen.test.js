@@ -63,6 +63,13 @@ test('going to the background saves at once', async () => {
   expect(screen.getByText('3×1 · Saved')).toBeOnTheScreen();
 });
 
+test('the legend counts a bead just after the lift, not during it', async () => {
+  await openAndPlaceOneBead();
+  expect(screen.getByRole('button', { name: /, 1 bead$/ })).toBeOnTheScreen();
+  await act(() => jest.advanceTimersByTimeAsync(200));
+  expect(screen.getByRole('button', { name: /, 2 beads$/ })).toBeOnTheScreen();
+});
+
 test('the next screen opens on the beads just placed', async () => {
   await openAndPlaceOneBead();
   await press('Export pattern');

@@ -9,5 +9,8 @@ export const useEditor = () => useContext(EditorContext);
 
 export const useEditorState = (select) => useStore(useEditor().store, select);
 
+/** For counts, which change with every step and can wait a moment. */
+export const useLaggingEditorState = (select) => useStore(useEditor().laggingStore, select);
+
 export const useEditorPalette = () =>
   useEditorState(({ pattern }) => getPalette(pattern.paletteId));

@@ -7,7 +7,7 @@ import { colorAt, colorLabel, getPalette } from '../../../../../core/palettes/in
 import { BeadButton } from '../../../../components/beads/BeadButton.js';
 import { useFormat } from '../../../../hooks/useFormat.js';
 import { useIsWide } from '../../../../hooks/useIsWide.js';
-import { useEditor, useEditorState } from '../editorContext.js';
+import { useEditor, useEditorState, useLaggingEditorState } from '../editorContext.js';
 
 const NARROWEST_BEAD = 54;
 const SIDE_COLUMNS = 6;
@@ -37,7 +37,7 @@ const LegendBead = memo(function LegendBead({ color, width, onMenu }) {
   const format = useFormat();
   const editor = useEditor();
   const { index } = color;
-  const count = useEditorState(
+  const count = useLaggingEditorState(
     ({ legend }) => legend.find((entry) => entry.index === index)?.count ?? 0,
   );
   const selected = useEditorState((state) => colorInHand(state) === index);
