@@ -1,14 +1,12 @@
 // Picks the colors of a drawing's areas from among its flat pixels.
 import { channelGap, meanRgb } from '../raster.js';
-import { nearestBlend, nearestTone, toneDistance, toneOf } from './tones.js';
+import { nearestTone, toneDistance, toneOf } from './tones.js';
 
 const MAX_FILLS = 48;
 const MAX_HEAPS = 2 * MAX_FILLS;
 const MIN_SPACING = 11;
 // How far noise carries a tone, for each level that a pixel differs from those around it.
 const SCATTER = 0.6;
-const BLEND_ROUGHNESS = 5;
-const BLEND_SHARE = 0.03;
 
 /** A survey's group of pixels, with its tone. */
 export const toInk = (group) => ({ ...group, ...toneOf(group.pixel) });
@@ -59,11 +57,9 @@ function sumUp({ parts }) {
   });
 }
 
-/** Whether so few pixels could be just the JPEG ripple of an ink, or the soft edge between two. */
+/** Whether so few pixels could be just the JPEG ripple or the soft edge of an ink. */
 function isNoise(heap, inks) {
   const { count, roughness } = heap;
   const rippleOf = (ink) => ink.count * Math.exp(-toneDistance(ink, heap) / (SCATTER * roughness));
-  if (count <= roughness / 4 || inks.some((ink) => count < rippleOf(ink))) return true;
-  const pair = roughness > BLEND_ROUGHNESS && nearestBlend(heap, inks, 8);
-  return pair && pair.every((ink) => count < ink.count * BLEND_SHARE);
+  return count <= roughness / 4 || inks.some((ink) => count < rippleOf(ink));
 }

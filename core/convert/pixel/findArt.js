@@ -8,12 +8,15 @@ import { holdsArt, isSprite } from './signsOfArt.js';
 
 // A blocky letter or icon fits a coarse grid by luck.
 const MIN_FIGURE_LINES = 8;
+// A figure larger than this leaves nothing out, so a second search would find nothing new.
+const MAX_FIGURE_SHARE = 0.9;
 
 /** The art's cells as `{rect, columns, rows}`, or null if the picture is not pixel art. */
 export function* findArt(raster) {
   const whole = yield* between(0, 0.5, findGrid(raster));
   const box = yield* between(0.5, 0.6, findFigure(raster));
-  const part = box && (yield* between(0.6, 1, findGrid(crop(raster, box))));
+  const standsApart = box && box.width * box.height < raster.pixels.length * MAX_FIGURE_SHARE;
+  const part = standsApart && (yield* between(0.6, 1, findGrid(crop(raster, box))));
 
   const fewest = part?.isChart ? 2 * MIN_FIGURE_LINES : MIN_FIGURE_LINES;
   const isFine = part && Math.min(part.across.lineCount, part.down.lineCount) >= fewest;
