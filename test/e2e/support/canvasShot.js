@@ -3,7 +3,8 @@ import sharp from 'sharp';
 import { packRgb, rgbToHex } from '../../../core/color/index.js';
 import { RIM } from '../../../src/components/BeadCanvas/paint/rulers.js';
 
-const ONLY_CANVAS = '* { visibility: hidden !important } canvas, :has(canvas) { visibility: visible !important }';
+const ONLY_CANVAS =
+  '* { visibility: hidden !important } canvas, :has(canvas) { visibility: visible !important }';
 
 /** An edit takes three frames to reach the screen. */
 const afterPainting = (page) =>
