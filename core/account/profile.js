@@ -1,7 +1,7 @@
 // What a profile and a piece of feedback may hold.
 import { readText } from '../text/readText.js';
 
-export const MAX_NAME_LENGTH = 30;
+const MAX_NAME_LENGTH = 30;
 const MAX_BIO_LENGTH = 200;
 const MAX_FEEDBACK_LENGTH = 2000;
 

@@ -4,10 +4,10 @@ import { Problem } from '../Problem.js';
 import { fromSnapshot, readSnapshot } from '../share/snapshot.js';
 import { readText } from '../text/readText.js';
 
-export const MAX_CAPTION_LENGTH = 500;
+const MAX_CAPTION_LENGTH = 500;
 export const MAX_COMMENT_LENGTH = 500;
-export const MAX_NOTE_LENGTH = 300;
-export const MAX_STATEMENT_LENGTH = 1000;
+const MAX_NOTE_LENGTH = 300;
+const MAX_STATEMENT_LENGTH = 1000;
 export const MAX_PINNED_WORKS = 6;
 
 export const REPORT_REASONS = ['spam', 'offensive', 'stolen', 'other'];

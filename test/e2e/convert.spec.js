@@ -13,6 +13,7 @@ import {
   lakeAtSunset,
   redDiscOnShadedWhite,
   spriteOf,
+  stretched,
 } from './support/pictures.js';
 import { expect, test } from './support/test.js';
 
@@ -61,7 +62,7 @@ test('a typed width is not clamped half way, and is remembered with the palette'
 
 test('a tall picture’s width is held down, and the screen says why', async ({ page }) => {
   await openApp(page);
-  await convertFile(page, await asFile(lakeAtSunset().resize(100, 4000, { fit: 'fill' })));
+  await convertFile(page, await asFile(await stretched(lakeAtSunset(), 100, 4000)));
   await expect(facts(page)).toContainText('10×400');
   await expect(page.getByText(/width stops at 10: a pattern has at most 400 rows/)).toBeVisible();
 });

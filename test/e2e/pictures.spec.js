@@ -4,7 +4,7 @@ import { button, chooseFile, openApp, shownText, tap } from './support/app.js';
 import { launchOptions } from './support/browser.js';
 import { convertFile, facts, previewQuarters } from './support/converter.js';
 import { createFingers } from './support/fingers.js';
-import { asFile, drawing } from './support/pictures.js';
+import { asFile, drawing, stretched } from './support/pictures.js';
 import { expect, test } from './support/test.js';
 
 test.use({
@@ -81,10 +81,7 @@ test('WebP, GIF and every kind of PNG open', async ({ page }) => {
 
 test('a 48-megapixel photo opens', async ({ page }) => {
   await openApp(page);
-  await expectUprightFlag(
-    page,
-    await asFile(sharp(await flag().png().toBuffer()).resize(8490, 5660), 'jpeg'),
-  );
+  await expectUprightFlag(page, await asFile(await stretched(flag(), 8490, 5660), 'jpeg'));
 });
 
 test('a broken file and a non-picture each get a plain message', async ({ page }) => {

@@ -23,7 +23,7 @@ export const toSketch = ({ width, height, cells }) =>
     [...cells.subarray(y * width, (y + 1) * width)].map((cell) => cell || '.').join(''),
   );
 
-export const anyColor = fc.constantFrom(1, 2, 3, 254, 255, 256, 291);
+const anyColor = fc.constantFrom(1, 2, 3, 254, 255, 256, 291);
 
 export const anyPattern = fc
   .tuple(fc.integer({ min: 1, max: 14 }), fc.integer({ min: 1, max: 14 }))

@@ -10,6 +10,10 @@ export const drawing = (width, height, shapes) =>
     ),
   );
 
+// Drawn at its own size first: sharp would otherwise draw every shape again at the new one.
+export const stretched = async (picture, width, height) =>
+  sharp(await picture.png().toBuffer()).resize(width, height, { fit: 'fill' });
+
 export const asFile = async (picture, format = 'png', options = {}) => ({
   name: `picture.${format}`,
   mimeType: `image/${format}`,
