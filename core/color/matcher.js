@@ -31,6 +31,7 @@ export function createMatcher(colors) {
   const bs = labs.map(({ b }) => ((b + CHROMA_OFFSET) * CHROMA_STEPS) | 0);
   const chromas = labs.map(({ chroma }) => (chroma * CHROMA_STEPS) | 0);
   const keys = labs.map(reachKey);
+  const reachesByKey = new Array(REACH.length).fill(null);
   const darkerThan = countBelowEachStep(ls);
   const lastStep = darkerThan.length - 1;
 
@@ -51,14 +52,19 @@ export function createMatcher(colors) {
     const chroma = (lab.chroma * CHROMA_STEPS) | 0;
     const key = reachKey(lab);
     const end = darkerThan[l + span < lastStep ? l + span + 1 : lastStep];
+    const reaches = (reachesByKey[key] ??= keys.map((other) => REACH[key + other]));
+    // Without a JIT, a local is much quicker to read than a variable of the closure.
+    const beadAs = as;
+    const beadBs = bs;
     for (let i = l > span ? darkerThan[l - span] : 0; i < end; i++) {
-      const da = as[i] - a;
-      const db = bs[i] - b;
-      const dl = ls[i] - l;
-      const pair = key + keys[i];
-      const room = (limit - ((dl * dl * lightnessWeight) >> 8)) * REACH[pair];
+      const da = beadAs[i] - a;
+      const db = beadBs[i] - b;
       const plain = da * da + db * db;
+      if (plain > limit * reaches[i]) continue;
+      const dl = ls[i] - l;
+      const room = (limit - ((dl * dl * lightnessWeight) >> 8)) * reaches[i];
       if (plain > room || i === guess) continue;
+      const pair = key + keys[i];
       const dc = chromas[i] - chroma;
       // Less the most that rounding can have added.
       const hue = plain - dc * dc - (plain >> 5) - 200;
