@@ -5,7 +5,6 @@ import { meanRgb, NO_COLOR } from '../raster.js';
 
 // Two channels are summed in one number, which has room for 16 × 16 pixels.
 const MAX_RUN = 16;
-const MIN_ROUGH_LINES = 10;
 
 /** The mosaic of a whole-pixel `rect` of the raster. */
 export function* averageAreas(raster, { rect, width, height }) {
@@ -39,14 +38,6 @@ export function* averageAreas(raster, { rect, width, height }) {
     yield cell / colors.length;
   }
   return { width, height, colors };
-}
-
-/** The same from every other line, where cells are so large that it cannot be seen. */
-export function averageRoughly(raster, layout) {
-  const { rect, height } = layout;
-  if (rect.height < height * MIN_ROUGH_LINES) return averageAreas(raster, layout);
-  const evenLines = { ...rect, y: (rect.y + 1) >> 1, height: rect.height >> 1 };
-  return averageAreas({ ...raster, width: raster.width * 2 }, { ...layout, rect: evenLines });
 }
 
 /** Splits an axis into runs of pixels that lie in one cell, and single pixels that cells share. */
