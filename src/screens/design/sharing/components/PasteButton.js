@@ -8,7 +8,8 @@ import { useAction } from '../../../../hooks/useAction.js';
 export function PasteButton({ onPaste, ...button }) {
   const { t } = useTranslation();
   const [paste] = useAction(async () => {
-    const text = await Clipboard.getStringAsync();
+    // A refusal is an empty text on iOS and an error elsewhere.
+    const text = await Clipboard.getStringAsync().catch(() => '');
     if (!text.trim()) throw new Problem('share.emptyClipboard');
     onPaste(text);
   });
