@@ -12,7 +12,7 @@ import { useEditor, useEditorState } from '../editorContext.js';
 import { useNextSteps, useSaveAndOpen } from '../useNextSteps.js';
 import { RepeatButton } from './RepeatButton.js';
 
-const ROOM_FOR_TITLE = 96;
+const ROOM_FOR_TITLE = 80;
 const LETTER_WIDTH = 6.7;
 // Back, undo, redo and the two menus, with the bar's margins.
 const ALWAYS_TAKEN = 5 * TOUCH_SIZE + 14;
