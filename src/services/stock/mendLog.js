@@ -25,12 +25,10 @@ export async function mendLog(shelf, inventory, { now, newId }) {
       id: newId(),
       ...stamp,
       reason: 'restore',
-      lines: beads
-        .slice(part * MAX_LINES, (part + 1) * MAX_LINES)
-        .map((bead) => ({
-          bead,
-          count: bead in wanted ? Math.min(wanted[bead], MAX_COUNT) : null,
-        })),
+      lines: beads.slice(part * MAX_LINES, (part + 1) * MAX_LINES).map((bead) => ({
+        bead,
+        count: bead in wanted ? Math.min(wanted[bead], MAX_COUNT) : null,
+      })),
       ...(standsIn && { standsIn, received: true }),
     }));
 
