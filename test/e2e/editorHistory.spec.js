@@ -46,6 +46,7 @@ test('a second finger 80 ms late changes nothing, with any tool, and keeps redo'
 
   for (const tool of await page.getByRole('toolbar').getByRole('button').all()) {
     await tool.tap();
+    await expect(tool).toHaveAttribute('aria-selected', 'true');
     await panLate();
   }
   for (const name of ['Ellipse', 'Select']) {

@@ -118,7 +118,6 @@ test('the crop step cuts freely or square, and turns by quarters', async ({ page
   const { x, y, width, height } = await page.getByLabel('Crop frame').boundingBox();
   const towardsTopRight = (share) => [{ x: x + width * share, y: y + height * (1 - share) }];
   await (await createFingers(page)).sweep([0, 0.02, 0.3, 0.6].map(towardsTopRight));
-  // Chromium spends the first tap after a quick drag on stopping its fling.
-  await button(page, 'Done').click();
+  await tap(page, 'Done');
   await expect.poll(() => previewQuarters(page)).toBe('rrrr');
 });

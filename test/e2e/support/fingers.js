@@ -11,8 +11,18 @@ export async function createFingers(page) {
       touchPoints: points.map(({ x, y }, id) => ({ x, y, id })),
     });
   const down = (...points) => send('touchStart', points);
-  const move = (...points) => send('touchMove', points);
-  const up = () => send('touchEnd', []);
+  let hasMoved = false;
+
+  function move(...points) {
+    hasMoved = true;
+    return send('touchMove', points);
+  }
+
+  async function up() {
+    if (hasMoved) await page.waitForTimeout(REST_MS);
+    hasMoved = false;
+    await send('touchEnd', []);
+  }
 
   return {
     /** Each takes the points of all the fingers that are on the screen. */
@@ -26,7 +36,6 @@ export async function createFingers(page) {
     async sweep([first, second, ...rest]) {
       await Promise.all([down(...first), move(...second)]);
       for (const frame of rest) await move(...frame);
-      await page.waitForTimeout(REST_MS);
       await up();
     },
   };
