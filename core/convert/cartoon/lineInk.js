@@ -6,7 +6,9 @@ import { distanceToBlend, toneOf } from './tones.js';
 // In pixels. A line thinner than this is nowhere its full color.
 const SOLID_THICKNESS = 3;
 const MIN_HAIRLINE_DEPTH = 40;
+// The least share of its darkest pixel that a line's ink covers: at one pixel thick, and at more.
 const MIN_HAIRLINE_COVER = 0.25;
+const MIN_THIN_LINE_COVER = 0.45;
 const OPAQUE = 0xff000000;
 
 /**
@@ -35,7 +37,12 @@ export function lineInk(pixels, { inks, inkOf }, { at, sideStep, length, depth, 
     if (inks[ink].luma <= half) return ink;
   }
   if (depth < MIN_HAIRLINE_DEPTH) return NO_INK;
-  return hairlineInk(inks, toneOf(core), groundLevel, toneOf(meanOf(before, after)));
+  const cover = Math.min(length, thickness) > 1 ? MIN_THIN_LINE_COVER : MIN_HAIRLINE_COVER;
+  return hairlineInk(inks, toneOf(core), {
+    groundLuma: groundLevel,
+    ground: toneOf(meanOf(before, after)),
+    cover,
+  });
 }
 
 /** The mean of two pixels, or the one that is not transparent. */
@@ -45,8 +52,8 @@ function meanOf(first, second) {
 }
 
 /** The ink that, thinned with the ground, best gives the core's tone. Dark inks are the likelier. */
-function hairlineInk(inks, core, groundLuma, ground) {
-  const darkest = groundLuma - (groundLuma - core.luma) / MIN_HAIRLINE_COVER;
+function hairlineInk(inks, core, { groundLuma, ground, cover }) {
+  const darkest = groundLuma - (groundLuma - core.luma) / cover;
   let best = NO_INK;
   let least = Infinity;
   for (let ink = 1; ink < inks.length; ink++) {

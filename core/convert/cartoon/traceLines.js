@@ -105,10 +105,11 @@ export function* traceLines(cells, raster, drawing, { areas, filled }, { rect, w
     }
   }
 
-  // One bead is no line: it came from a ripple or a notch in an edge.
+  // One bead is no line: it is a misread part of the line beside it, or else a ripple in an edge.
   const around = neighborOffsets(width);
   for (const [cell, before] of replaced) {
-    const goesOn = (offset) => claims[cell + offset] || cells[cell + offset] === cells[cell];
-    if (!around.some(goesOn)) cells[cell] = before;
+    if (around.some((offset) => cells[cell + offset] === cells[cell])) continue;
+    const toLine = around.find((offset) => claims[cell + offset]);
+    cells[cell] = toLine === undefined ? before : cells[cell + toLine];
   }
 }
