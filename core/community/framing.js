@@ -1,5 +1,6 @@
 // How a pattern is laid on paper for its picture in the feed.
-import { EMPTY } from '../pattern/limits.js';
+import { clamp } from '../clamp.js';
+import { beadBounds, cutCells } from '../pattern/reframe.js';
 
 export const PAPERS = {
   cream: '#FFF3D6',
@@ -17,31 +18,17 @@ const MARGIN_SHARE = 0.15;
 const LEAST_MARGIN_PEGS = 2;
 
 /** Width over height, held to shapes that suit a card. */
-export const cardAspect = ({ width, height }) =>
-  Math.min(WIDEST, Math.max(TALLEST, width / height));
-
-function beadBounds({ cells, width, height }) {
-  let [left, top, right, bottom] = [width, height, 0, 0];
-  for (let y = 0, cell = 0; y < height; y++) {
-    for (let x = 0; x < width; x++, cell++) {
-      if (cells[cell] === EMPTY) continue;
-      if (x < left) left = x;
-      if (x > right) right = x;
-      if (y < top) top = y;
-      bottom = y;
-    }
-  }
-  return { left, top, width: right - left + 1, height: bottom - top + 1 };
-}
+export const cardAspect = ({ width, height }) => clamp(width / height, TALLEST, WIDEST);
 
 function centered(pattern, piece, width, height) {
-  const cells = new Uint16Array(width * height);
-  const origin = ((height - piece.height) / 2) * width + (width - piece.width) / 2;
-  for (let row = 0; row < piece.height; row++) {
-    const start = (piece.top + row) * pattern.width + piece.left;
-    cells.set(pattern.cells.subarray(start, start + piece.width), origin + row * width);
-  }
-  return { paletteId: pattern.paletteId, width, height, cells };
+  const x = piece.x - (width - piece.width) / 2;
+  const y = piece.y - (height - piece.height) / 2;
+  return {
+    paletteId: pattern.paletteId,
+    width,
+    height,
+    cells: cutCells(pattern, { x, y, width, height }),
+  };
 }
 
 /** A pattern that has beads, without the empty pegs around them. */

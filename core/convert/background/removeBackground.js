@@ -1,4 +1,5 @@
 // Removes the background from the edges inward, so that enclosed areas of its color stay.
+import { clamp } from '../../clamp.js';
 import { wholeRect } from '../raster.js';
 import { between, createStage } from '../stages.js';
 import { rimOf, toBlocks } from './blocks.js';
@@ -17,7 +18,7 @@ export function createBackgroundRemover() {
   return createStage(function* removeBackground(raster, { tolerance, points, hasSoftEdges }) {
     const { width, height, pixels } = raster;
     const wanted = Math.ceil(Math.sqrt((width * height) / BLOCKS));
-    const size = hasSoftEdges ? Math.min(MAX_BLOCK_SIZE, Math.max(3, wanted)) : 1;
+    const size = hasSoftEdges ? clamp(wanted, 3, MAX_BLOCK_SIZE) : 1;
     const blocks = yield* between(0, 0.5, summarize(raster, size));
     const ground = backgroundOf(blocks);
     const grain = hasSoftEdges ? (ground?.grain ?? 0) : 0;

@@ -21,7 +21,7 @@ export function* holdsArt({ width, height, pixels }, { rect, columns, rows }, { 
     const x = clamp(Math.floor(rect.x + column * cellWidth), 0, width - 1);
     return pixels[clamp(Math.floor(rect.y + row * cellHeight), 0, height - 1) * width + x];
   };
-  const inset = Math.min(0.5, Math.max(0.25, 1.6 / cellWidth));
+  const inset = clamp(1.6 / cellWidth, 0.25, 0.5);
   const isSplit = (column, row) =>
     contrast(pixelAt(column + inset, row + inset), pixelAt(column + 1 - inset, row + 1 - inset)) ||
     contrast(pixelAt(column + inset, row + 1 - inset), pixelAt(column + 1 - inset, row + inset));

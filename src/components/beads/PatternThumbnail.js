@@ -1,6 +1,7 @@
 // A small picture of a pattern, as an image: a list cannot afford a Skia canvas for each card.
 import { Image } from 'expo-image';
 import { View } from 'react-native';
+import { clamp } from '../../../core/clamp.js';
 import { useThumbnail } from '../../hooks/useThumbnail.js';
 import { makeStyles } from '../../theme/index.js';
 import { ColorStrip } from './ColorStrip.js';
@@ -9,7 +10,7 @@ import { ColorStrip } from './ColorStrip.js';
 export function PatternThumbnail({ pattern, size, strip, style }) {
   const styles = useStyles();
   const thumbnail = useThumbnail(pattern);
-  const aspectRatio = Math.min(1.6, Math.max(0.7, pattern.width / pattern.height));
+  const aspectRatio = clamp(pattern.width / pattern.height, 0.7, 1.6);
   return (
     <View aria-hidden style={[styles.frame, style]}>
       <View style={size ? { width: size, height: size } : { aspectRatio }}>

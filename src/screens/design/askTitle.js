@@ -1,7 +1,6 @@
 // Asks for a pattern's new title. Resolves to null if the user cancels.
 import i18next from 'i18next';
-import { MAX_TITLE_LENGTH } from '../../../core/pattern/limits.js';
-import { readText } from '../../../core/text/readText.js';
+import { readTitle } from '../../../core/share/snapshot.js';
 import { askText } from '../../stores/dialogStore.js';
 
 export const askTitle = (initialValue) =>
@@ -9,5 +8,5 @@ export const askTitle = (initialValue) =>
     title: i18next.t('patterns.renameTitle'),
     label: i18next.t('patterns.name'),
     initialValue,
-    read: (typed) => readText(typed, { max: MAX_TITLE_LENGTH }),
+    read: readTitle,
   });
